@@ -8,7 +8,6 @@ from relay.sync.records import Uuid
 ErrorCode = Literal[
     "unauthorized",
     "forbidden",
-    "bodyTooLarge",
     "rateLimited",
     "providerFailure",
     "serviceUnavailable",

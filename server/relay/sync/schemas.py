@@ -5,6 +5,7 @@ from typing import Annotated
 from pydantic import ConfigDict, Field
 
 from relay.api_model import ApiModel
+from relay.sync.batches import StoredRecord
 from relay.sync.records import SyncRecord, Timestamp, Uuid
 
 FORMAT_VERSION = 1
@@ -29,14 +30,23 @@ class PushResponse(ApiModel):
     """The relay time of the stored batch. Not a pull cursor: other batches may precede it."""
 
 
-class PullResponse(ApiModel):
+class PageMetadata(ApiModel):
     format_version: FormatVersion
     """The greatest format version among the batches of this page."""
-    records: list[SyncRecord]
-    """In no particular order. One id can occur in several versions."""
     since: Timestamp | None
     """The cursor for the next pull. Null until a batch has been returned."""
     has_more: bool
     epoch: Uuid
     account_key: str
     """An opaque, stable identifier of the cloud account."""
+
+
+class PullResponse(PageMetadata):
+    records: list[SyncRecord]
+    """In no particular order. One id can occur in several versions."""
+
+
+class StoredPage(PageMetadata):
+    """A PullResponse whose records are passed through as stored, without a second validation."""
+
+    records: list[StoredRecord]
