@@ -1,37 +1,12 @@
-import { getJoinedWord, getPreviousWord, isCapitalized } from './tokens';
-import type { Mention, ScheduleFields, Token } from './types';
-import { createWordSet, MONTHS, WEEKDAYS } from './vocabulary';
+import { createContext, type MentionContext } from './mentionContext';
+import { isInRange } from './ranges';
+import { isCapitalized } from './tokens';
+import type { Mention, Token } from './types';
+import { MONTHS, WEEKDAYS } from './vocabulary';
 import { DETERMINERS, isContentWord, NUMBER_LABELS, UNITS } from './wordClasses';
 
-interface MentionContext {
-  mention: Mention;
-  ownTokens: Token[];
-  /** The neighboring tokens, when only whitespace separates them from the mention. */
-  previous: Token | undefined;
-  next: Token | undefined;
-  /** True when a content word follows, which the mention may be describing. */
-  precedesContentWord: boolean;
-  /** True when a preposition that rarely introduces anything but a date or time is present. */
-  hasTemporalPreposition: boolean;
-}
-
-const GENERAL_PREPOSITIONS = createWordSet('for from');
-const RANGE_WORDS = createWordSet('to until till til or and');
-const RANGE_SEPARATORS = ['-', '–'];
-const TIME_LIKE_PATTERN = /^(?:\d{1,2}(?::\d\d)?(?:[ap]m)?|[ap]\.?m|noon)$/;
-
-function createContext(mention: Mention, tokens: Token[]): MentionContext {
-  const { startIndex, endIndex, preposition } = mention;
-  const nextWord = getJoinedWord(tokens, endIndex);
-  return {
-    mention,
-    ownTokens: tokens.slice(startIndex, endIndex),
-    previous: getPreviousWord(tokens, startIndex) ? tokens[startIndex - 1] : undefined,
-    next: nextWord ? tokens[endIndex] : undefined,
-    precedesContentWord: isContentWord(nextWord),
-    hasTemporalPreposition: preposition !== '' && !GENERAL_PREPOSITIONS.has(preposition),
-  };
-}
+const ACRONYM_PATTERN = /^[A-Z]{3}$/;
+const COMMON_DENOMINATOR_PATTERN = /\/(?:[2-5]|8|10|16|32|64)$/;
 
 /** "the Monday report", "a 3pm slot". */
 function isInNounPhrase({ mention, previous }: MentionContext): boolean {
@@ -41,34 +16,45 @@ function isInNounPhrase({ mention, previous }: MentionContext): boolean {
 }
 
 /** "3/4 inch", "page 3/10". */
-function isQuantity({ mention, ownTokens, previous, next }: MentionContext): boolean {
+function isQuantity({ mention, lastToken, previous, next }: MentionContext): boolean {
   if (mention.form === 'numberPair' && !mention.preposition && NUMBER_LABELS.has(previous?.word ?? '')) return true;
-  return next !== undefined && UNITS.has(next.word) && /\d$/.test(ownTokens.at(-1)?.word ?? '');
+  return next !== undefined && UNITS.has(next.word) && /\d$/.test(lastToken?.word ?? '');
 }
 
-/** "Luke 2:14": a capitalized word, then minutes that nobody schedules. */
-function isCitation({ mention, previous }: MentionContext): boolean {
-  const minute = mention.fields.time?.minute;
-  if (mention.form !== 'numberPair' || mention.preposition || minute === undefined) return false;
-  return minute % 5 !== 0 && minute !== 59 && isCapitalized(previous);
+/** "Luke 2:14": a capitalized word, then minutes that are neither a multiple of 5 nor the 59 of a deadline. */
+function isCitation({ mention, previous, isConfirmed }: MentionContext): boolean {
+  const { time } = mention.fields;
+  if (!time || mention.form !== 'numberPair' || mention.preposition) return false;
+  // "Train 17:42 tomorrow" is a timetable entry.
+  if (isConfirmed && !time.isMeridiemInferred) return false;
+  return time.minute % 5 !== 0 && time.minute !== 59 && isCapitalized(previous);
 }
 
-/** "Monday Night Football", "Black Friday deals": the mention continues a run of capitalized words. */
+/** "watch Monday Night Football", "plan Taco Tuesday dinner": the mention is in a run of capitalized words. */
 function isPartOfName(context: MentionContext): boolean {
-  const { mention, ownTokens, previous, next } = context;
-  const lastToken = ownTokens.at(-1);
-  if (!lastToken || context.hasTemporalPreposition || /^\d/.test(ownTokens[0]?.word ?? '')) return false;
-  if (mention.form === 'homograph' && /^[A-Z]{3}$/.test(lastToken.text)) return true;
-  if (!isCapitalized(lastToken)) return false;
+  const { mention, firstToken, lastToken, previous, next } = context;
+  if (!lastToken || lastToken.text === lastToken.word || context.hasTemporalPreposition) return false;
+  if (mention.form === 'homograph' && ACRONYM_PATTERN.test(lastToken.text)) return true;
+  // The first word of the text is capitalized in any case.
+  if (!isCapitalized(lastToken) || mention.endIndex === 1) return false;
 
-  // The first word of the text is capitalized in any case, and so are weekdays and months.
   const followsName = mention.startIndex > 1 && !mention.preposition && isCapitalized(previous);
-  const isCommonWord = !WEEKDAYS.has(lastToken.word) && !MONTHS.has(lastToken.word) && !mention.fields.repeat;
-  return isCapitalized(next) || (followsName && context.precedesContentWord) || (isCommonWord && ownTokens.length > 1);
+  if (isCapitalized(next) || (followsName && context.precedesContentWord)) return true;
+
+  // "Around the World in 80 Days". Weekdays and months are capitalized outside names too.
+  const endsInCommonWord = firstToken !== lastToken && !WEEKDAYS.has(lastToken.word) && !MONTHS.has(lastToken.word);
+  return mention.fields.date !== undefined && endsInCommonWord && (followsName || firstToken?.text === 'The');
+}
+
+/** True for "5/8" and "1:72"; false for "5/19" and "1:30", which are unusual as a fraction or ratio. */
+function mayBeProportion({ mention, lastToken }: MentionContext): boolean {
+  const { time } = mention.fields;
+  return time ? time.minute % 15 !== 0 : COMMON_DENOMINATOR_PATTERN.test(lastToken?.word ?? '');
 }
 
 /** True when the form has a second meaning and the neighboring words do not rule it out. */
-function isAmbiguous({ mention, precedesContentWord, hasTemporalPreposition }: MentionContext): boolean {
+function isAmbiguous(context: MentionContext): boolean {
+  const { mention, precedesContentWord, hasTemporalPreposition } = context;
   const startsText = mention.startIndex === 0;
   const mayDescribeNextWord = precedesContentWord && !(startsText && hasTemporalPreposition);
   switch (mention.form) {
@@ -78,7 +64,7 @@ function isAmbiguous({ mention, precedesContentWord, hasTemporalPreposition }: M
     case 'homograph':
       return mayDescribeNextWord;
     case 'numberPair':
-      return precedesContentWord && !startsText && !hasTemporalPreposition;
+      return precedesContentWord && !startsText && !hasTemporalPreposition && mayBeProportion(context);
     case 'fragment':
       return mayDescribeNextWord || !hasTemporalPreposition;
     case 'bareHour':
@@ -92,44 +78,23 @@ function isAddress({ mention, next, precedesContentWord }: MentionContext): bool
   return mention.form === 'fragment' && precedesContentWord && mention.preposition !== '' && mention.startIndex > 0;
 }
 
-/** "2 to 4pm", "3pm or 4pm". A to-do has one due time, so a range stays in the title. */
-function isInTimeRange({ fields, startIndex, endIndex, preposition }: Mention, tokens: Token[]): boolean {
-  if (!fields.time) return false;
-  const timeIndex = preposition ? startIndex + 1 : startIndex;
-  const followsDash = getJoinedWord(tokens, timeIndex, RANGE_SEPARATORS) !== '';
-  const wordBeforeDash = followsDash ? (tokens[timeIndex - 1]?.word ?? '') : '';
-  const rangeStart = RANGE_WORDS.has(getPreviousWord(tokens, timeIndex))
-    ? getPreviousWord(tokens, timeIndex - 1)
-    : wordBeforeDash;
-  const rangeEnd = RANGE_WORDS.has(getJoinedWord(tokens, endIndex))
-    ? getJoinedWord(tokens, endIndex + 1)
-    : getJoinedWord(tokens, endIndex, RANGE_SEPARATORS);
-  return TIME_LIKE_PATTERN.test(rangeStart) || TIME_LIKE_PATTERN.test(rangeEnd);
-}
-
-function getKind({ time, repeat, weekday }: ScheduleFields): string {
-  if (time) return 'time';
-  if (repeat) return 'repeat';
-  return weekday ? 'weekday' : 'date';
-}
-
-/** "sat 10:30": adjacent mentions of different kinds confirm each other. */
-function areComplementary(first: Mention | undefined, second: Mention | undefined): boolean {
-  if (!first || !second) return false;
-  return first.endIndex === second.startIndex && getKind(first.fields) !== getKind(second.fields);
-}
-
 /** Drops the mentions that only look like a date or time. */
 export function filterMentions(mentions: Mention[], tokens: Token[]): Mention[] {
-  // In Title Case or ALL CAPS text, a capital letter does not indicate a name.
-  const isCaseMeaningful = tokens.some((token) => isContentWord(token.text));
+  let isCaseMeaningful: boolean | undefined;
 
   return mentions.filter((mention, index) => {
-    const context = createContext(mention, tokens);
-    if (isInNounPhrase(context) || isQuantity(context) || isAddress(context) || isInTimeRange(mention, tokens)) {
-      return false;
-    }
-    if (areComplementary(mentions[index - 1], mention) || areComplementary(mention, mentions[index + 1])) return true;
-    return !isAmbiguous(context) && !isCitation(context) && !(isCaseMeaningful && isPartOfName(context));
+    const previousMention = index > 0 ? mentions[index - 1] : undefined;
+    const nextMention = mentions[index + 1];
+    const context = createContext(mention, previousMention, nextMention, tokens);
+    if (isInNounPhrase(context) || isQuantity(context) || isCitation(context) || isAddress(context)) return false;
+    // A to-do has one due time, so a time range stays in the title.
+    if (mention.fields.time && isInRange(mention, previousMention, nextMention, tokens)) return false;
+    if (context.isConfirmed) return true;
+    if (isAmbiguous(context)) return false;
+    if (!isPartOfName(context)) return true;
+
+    // In Title Case or ALL CAPS text, a capital letter does not indicate a name.
+    isCaseMeaningful ??= tokens.some((token) => isContentWord(token.text));
+    return !isCaseMeaningful;
   });
 }

@@ -1,24 +1,20 @@
-import { matchDayOfMonth, matchNamedDate, matchNumericDate } from './matchers/calendarDate';
+import { CALENDAR_DATE_MATCHERS } from './matchers/calendarDate';
 import { appendDayPart } from './matchers/dayPart';
-import { matchDateOffset, matchRelativeDay } from './matchers/relativeDate';
-import { matchRepeat } from './matchers/repeat';
-import { matchTime } from './matchers/time';
-import { matchWeekday } from './matchers/weekday';
+import { RELATIVE_DATE_MATCHERS } from './matchers/relativeDate';
+import { REPEAT_MATCHER } from './matchers/repeat';
+import { TIME_MATCHER } from './matchers/time';
+import { WEEKDAY_MATCHER } from './matchers/weekday';
 import { getPreviousWord } from './tokens';
 import type { DatePhraseOptions, Match, Matcher, Mention, Token } from './types';
 import { createWordSet } from './vocabulary';
 
-/** In priority order: "the 5th of March" is a named date before it is a day of the month. */
-const MATCHERS: Matcher[] = [
-  matchRepeat,
-  matchRelativeDay,
-  matchWeekday,
-  matchDateOffset,
-  matchNamedDate,
-  matchDayOfMonth,
-  matchNumericDate,
-  matchTime,
-];
+const MATCHERS_BY_FIRST_WORD = groupByFirstWord([
+  REPEAT_MATCHER,
+  WEEKDAY_MATCHER,
+  ...RELATIVE_DATE_MATCHERS,
+  ...CALENDAR_DATE_MATCHERS,
+  TIME_MATCHER,
+]);
 
 const SHARED_PREPOSITIONS = 'by before until till til for from due starting';
 const TIME_PREPOSITIONS = createWordSet(`${SHARED_PREPOSITIONS} at around after`);
@@ -29,9 +25,23 @@ const PREPOSITION_PREFIXES = createWordSet('due starting at');
 /** In "stop by tomorrow", "by" belongs to the verb. */
 const VERBS_WITH_BY = createWordSet('stop stopping drop dropping come coming swing');
 
-function findMatch(word: string, tokens: Token[], index: number, options: DatePhraseOptions): Match | null {
-  for (const matcher of MATCHERS) {
-    const match = matcher(word, tokens, index, options);
+function groupByFirstWord(matchers: Matcher[]): ReadonlyMap<string, Matcher[]> {
+  const groups = new Map<string, Matcher[]>();
+  for (const matcher of matchers) {
+    for (const word of matcher.firstWords) groups.set(word, [...(groups.get(word) ?? []), matcher]);
+  }
+  return groups;
+}
+
+function findMatch(
+  matchers: Matcher[],
+  word: string,
+  tokens: Token[],
+  index: number,
+  options: DatePhraseOptions,
+): Match | null {
+  for (const matcher of matchers) {
+    const match = matcher.match(word, tokens, index, options);
     if (match) return appendDayPart(match, tokens);
   }
   return null;
@@ -42,24 +52,32 @@ function getPrepositions({ fields, form }: Match): ReadonlySet<string> {
   return form === 'adverb' ? ADVERB_PREPOSITIONS : DATE_PREPOSITIONS;
 }
 
+function findPreposition(match: Match, tokens: Token[], index: number): string {
+  const word = getPreviousWord(tokens, index);
+  const isVerbParticle = word === 'by' && VERBS_WITH_BY.has(getPreviousWord(tokens, index - 1));
+  return getPrepositions(match).has(word) && !isVerbParticle ? word : '';
+}
+
 function createMention(match: Match, tokens: Token[], index: number): Mention {
-  const preposition = getPreviousWord(tokens, index);
-  const prefix = getPreviousWord(tokens, index - 1);
-  if (!getPrepositions(match).has(preposition) || (preposition === 'by' && VERBS_WITH_BY.has(prefix))) {
-    return { ...match, startIndex: index, preposition: '' };
-  }
-  return { ...match, startIndex: index - (PREPOSITION_PREFIXES.has(prefix) ? 2 : 1), preposition };
+  const preposition = findPreposition(match, tokens, index);
+  let startIndex = preposition ? index - 1 : index;
+  if (preposition && PREPOSITION_PREFIXES.has(getPreviousWord(tokens, startIndex))) startIndex -= 1;
+  if (tokens[startIndex]?.word === 'due' && getPreviousWord(tokens, startIndex) === 'is') startIndex -= 1;
+  return { startIndex, endIndex: match.endIndex, preposition, form: match.form, fields: match.fields };
 }
 
 /** Returns every part of `tokens` that has the form of a date, time or repeat, in text order. */
 export function findMentions(tokens: Token[], options: DatePhraseOptions): Mention[] {
   const mentions: Mention[] = [];
-  let nextIndex = 0;
-  tokens.forEach((token, index) => {
-    const match = index >= nextIndex ? findMatch(token.word, tokens, index, options) : null;
-    if (!match) return;
-    mentions.push(createMention(match, tokens, index));
-    nextIndex = match.endIndex;
-  });
+  let index = 0;
+  while (index < tokens.length) {
+    const word = tokens[index]?.word ?? '';
+    const firstCharacter = word[0] ?? '';
+    const isNumeric = firstCharacter <= '9' && firstCharacter >= '0';
+    const matchers = MATCHERS_BY_FIRST_WORD.get(isNumeric ? firstCharacter : word);
+    const match = matchers && findMatch(matchers, word, tokens, index, options);
+    if (match) mentions.push(createMention(match, tokens, index));
+    index = match ? match.endIndex : index + 1;
+  }
   return mentions;
 }

@@ -1,8 +1,9 @@
 import { filterMentions } from './filterMentions';
 import { findMentions } from './findMentions';
+import { hasIndirectDate } from './indirectDates';
 import { mergeMentions } from './mergeMentions';
 import { removeMentions } from './removeMentions';
-import { resolveSchedule } from './resolveSchedule';
+import { resolvePhrase } from './resolvePhrase';
 import { tokenizeText } from './tokens';
 import type { DatePhrase, DatePhraseOptions } from './types';
 
@@ -15,9 +16,8 @@ export type { DatePhrase, DatePhraseOptions } from './types';
 export function parseDatePhrase(text: string, options: DatePhraseOptions): DatePhrase | null {
   const tokens = tokenizeText(text);
   const mentions = filterMentions(findMentions(tokens, options), tokens);
-  if (mentions.length === 0) return null;
+  if (mentions.length === 0 || hasIndirectDate(mentions, tokens)) return null;
 
-  const fields = mergeMentions(mentions, tokens);
-  const schedule = fields && resolveSchedule(fields, options.now);
-  return schedule && { ...schedule, title: removeMentions(text, mentions, tokens) };
+  const fields = mergeMentions(mentions);
+  return fields && resolvePhrase(fields, removeMentions(text, mentions, tokens), options.now);
 }

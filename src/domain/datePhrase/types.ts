@@ -1,19 +1,21 @@
+import type { ClockTime, IsoDate, Weekday } from '@/types/dates';
+import type { Recurrence } from '@/types/records';
+
 export interface DatePhraseOptions {
   now: Date;
-  /** ISO weekday: 1 is Monday. */
-  weekStart: number;
+  weekStart: Weekday;
 }
 
 export interface DatePhrase {
-  /** `YYYY-MM-DD`, or null when the phrase names no date. For a repeat, its start date. */
-  date: string | null;
-  /** `HH:mm`, or null when the phrase names no time. */
-  time: string | null;
+  /** Null when the phrase names no date. For a repeat, its start date. */
+  date: IsoDate | null;
+  /** Null when the phrase names no time. */
+  time: ClockTime | null;
   /** The text without the phrase and its prepositions. Empty when the text held nothing else. */
   title: string;
-  recurrence: 'none' | 'daily' | 'weekly';
+  recurrence: Recurrence;
   /** Ascending ISO weekdays. Empty unless `recurrence` is weekly. */
-  weekdays: number[];
+  weekdays: Weekday[];
 }
 
 export interface Token {
@@ -29,7 +31,7 @@ export interface Token {
 
 export type DayPart = 'morning' | 'afternoon' | 'evening' | 'night';
 
-export interface ClockTime {
+export interface TimeOfDay {
   hour: number;
   minute: number;
   /** True when the text does not say AM or PM, so a day part may still change `hour`. */
@@ -39,14 +41,14 @@ export interface ClockTime {
 export interface Repeat {
   recurrence: 'daily' | 'weekly';
   /** Empty when the text names no weekday. */
-  weekdays: number[];
+  weekdays: Weekday[];
 }
 
 /** What one or more mentions state about the schedule. */
 export interface ScheduleFields {
-  date?: string;
-  weekday?: number;
-  time?: ClockTime;
+  date?: IsoDate;
+  weekday?: Weekday;
+  time?: TimeOfDay;
   dayPart?: DayPart;
   repeat?: Repeat;
   /** Set for a date that does not exist, such as February 30. */
@@ -72,8 +74,12 @@ export interface Match {
   fields: ScheduleFields;
 }
 
-/** Returns the match that starts at `tokens[index]`, whose lowercase text is `word`, or null. */
-export type Matcher = (word: string, tokens: Token[], index: number, options: DatePhraseOptions) => Match | null;
+export interface Matcher {
+  /** The words that can start a match. A digit stands for every word that starts with it. */
+  firstWords: string[];
+  /** Returns the match that starts at `tokens[index]`, whose lowercase text is `word`, or null. */
+  match: (word: string, tokens: Token[], index: number, options: DatePhraseOptions) => Match | null;
+}
 
 /** A match together with the words that introduce it: "due by Friday". */
 export interface Mention extends Match {

@@ -26,11 +26,14 @@ const CARDINALS = createNumberMap(`
   eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty
   twenty-one twenty-two twenty-three twenty-four twenty-five twenty-six twenty-seven twenty-eight twenty-nine thirty`);
 
-const ORDINALS = createNumberMap(`
+export const ORDINALS = createNumberMap(`
   first second third fourth fifth sixth seventh eighth ninth tenth
   eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth
   twenty-first twenty-second twenty-third twenty-fourth twenty-fifth twenty-sixth twenty-seventh twenty-eighth
   twenty-ninth thirtieth thirty-first`);
+
+export const DIGITS = [...'0123456789'];
+export const CARDINAL_FIRST_WORDS = [...DIGITS, ...CARDINALS.keys()];
 
 const DAY_PARTS = createWordSet('morning afternoon evening night');
 

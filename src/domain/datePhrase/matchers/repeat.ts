@@ -1,6 +1,6 @@
 import { countDaysBetweenWeekdays } from '../calendar';
-import { getJoinedWord, skipWords } from '../tokens';
-import type { Match, MatchForm, Token } from '../types';
+import { getJoinedWord, getWordAfterDash, skipWord } from '../tokens';
+import type { Match, Matcher, MatchForm, Token } from '../types';
 import { createWordSet, isDayPart, PLURAL_WEEKDAYS, WEEKDAYS } from '../vocabulary';
 
 interface WeekdayList {
@@ -11,9 +11,8 @@ interface WeekdayList {
 const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const WORKDAYS = [1, 2, 3, 4, 5];
 const WEEKEND_DAYS = [6, 7];
-const LIST_SEPARATORS = ['', '.', ',', '.,', '&', '+', '/'];
+const LIST_SEPARATORS = ['.', ',', '.,', '&', '+', '/'];
 const RANGE_WORDS = createWordSet('to through thru');
-const RANGE_SEPARATORS = ['-', '–'];
 
 function parseWeekday(word: string): number | undefined {
   return WEEKDAYS.get(word) ?? PLURAL_WEEKDAYS.get(word);
@@ -42,7 +41,7 @@ function parseWeekdayGroup(word: string): number[] | null {
 /** Reads one list item whose first word is `word`: a weekday group, "Mon to Fri" or "Mon - Fri". */
 function readListItem(word: string, tokens: Token[], index: number): WeekdayList | null {
   const hasRangeWord = RANGE_WORDS.has(getJoinedWord(tokens, index + 1));
-  const lastWord = hasRangeWord ? getJoinedWord(tokens, index + 2) : getJoinedWord(tokens, index + 1, RANGE_SEPARATORS);
+  const lastWord = hasRangeWord ? getJoinedWord(tokens, index + 2) : getWordAfterDash(tokens, index + 1);
   const range = listWeekdayRange(word, lastWord);
   if (range) return { weekdays: range, endIndex: index + (hasRangeWord ? 3 : 2) };
 
@@ -74,7 +73,7 @@ function createWeeklyMatch({ weekdays, endIndex }: WeekdayList, form: MatchForm)
 
 /** Matches the optional "on Mon and Thu" at `index`, after "weekly" or "every week". */
 function matchAfterWeekly(tokens: Token[], index: number, form: MatchForm): Match {
-  const listIndex = skipWords(tokens, index, 'on');
+  const listIndex = skipWord(tokens, index, 'on');
   const list = readWeekdayList(getJoinedWord(tokens, listIndex), tokens, listIndex);
   return list ? createWeeklyMatch(list, 'plain') : createWeeklyMatch({ weekdays: [], endIndex: index }, form);
 }
@@ -91,12 +90,16 @@ function matchAfterEvery(tokens: Token[], index: number): Match | null {
 }
 
 /** Matches "every day", "daily", "every week", "every Mon and Thu", "Tuesdays" and "weekdays". */
-export function matchRepeat(word: string, tokens: Token[], index: number): Match | null {
+function matchRepeat(word: string, tokens: Token[], index: number): Match | null {
   if (word === 'every' || word === 'each') return matchAfterEvery(tokens, index + 1);
   if (word === 'daily' || word === 'everyday') return createDailyMatch(index + 1, 'homograph');
   if (word === 'weekly') return matchAfterWeekly(tokens, index + 1, 'homograph');
 
-  const isPlural = PLURAL_WEEKDAYS.has(word) || word === 'weekdays' || word === 'weekends';
-  const list = isPlural ? readWeekdayList(word, tokens, index) : null;
+  const list = readWeekdayList(word, tokens, index);
   return list && createWeeklyMatch(list, 'homograph');
 }
+
+export const REPEAT_MATCHER: Matcher = {
+  firstWords: ['every', 'each', 'daily', 'everyday', 'weekly', 'weekdays', 'weekends', ...PLURAL_WEEKDAYS.keys()],
+  match: matchRepeat,
+};

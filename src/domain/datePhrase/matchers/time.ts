@@ -1,6 +1,6 @@
 import { getJoinedWord, getPreviousWord } from '../tokens';
-import type { Match, MatchForm, Token } from '../types';
-import { createWordSet, parseCardinal } from '../vocabulary';
+import type { Match, Matcher, MatchForm, Token } from '../types';
+import { CARDINAL_FIRST_WORDS, createWordSet, parseCardinal } from '../vocabulary';
 
 type Meridiem = 'am' | 'pm';
 
@@ -75,7 +75,7 @@ function matchClockTime(word: string, tokens: Token[], index: number): Match | n
 }
 
 /** Matches a time of day. Midnight has hour 24, because it ends the day that it is named with. */
-export function matchTime(word: string, tokens: Token[], index: number): Match | null {
+function matchTime(word: string, tokens: Token[], index: number): Match | null {
   const namedHour = NAMED_HOURS.get(word);
   if (namedHour) return createStatedMatch(namedHour, 0, index + 1, word === 'midnight' ? 'homograph' : 'plain');
 
@@ -84,3 +84,5 @@ export function matchTime(word: string, tokens: Token[], index: number): Match |
     ? matchWholeHour(hour, tokens, index)
     : matchClockTime(word, tokens, index);
 }
+
+export const TIME_MATCHER: Matcher = { firstWords: [...NAMED_HOURS.keys(), ...CARDINAL_FIRST_WORDS], match: matchTime };

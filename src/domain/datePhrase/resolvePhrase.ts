@@ -1,17 +1,14 @@
-import { addToDate, countDaysBetweenWeekdays, getIsoWeekday } from './calendar';
+import { addDays, DAYS_PER_WEEK, getWeekday } from '@/domain/dates';
+import type { ClockTime, IsoDate, Weekday } from '@/types/dates';
+
+import { countDaysBetweenWeekdays, formatDate, formatTime } from './calendar';
 import { applyMeridiem } from './matchers/time';
 import type { DatePhrase, ScheduleFields } from './types';
-
-type Schedule = Omit<DatePhrase, 'title'>;
 
 /** A night lasts until this hour of the following day. */
 const NIGHT_END_HOUR = 5;
 
-function formatTime(hour: number, minute: number): string {
-  return `${String(hour).padStart(2, '0')}:${String(minute).padStart(2, '0')}`;
-}
-
-function resolveTime({ time, dayPart, date, weekday, repeat }: ScheduleFields): string | null {
+function resolveTime({ time, dayPart, date, weekday, repeat }: ScheduleFields): ClockTime | null {
   if (!time) return null;
   if (time.hour === 24) return date || weekday || repeat ? '23:59' : '00:00';
   if (!time.isMeridiemInferred || !dayPart) return formatTime(time.hour, time.minute);
@@ -21,28 +18,29 @@ function resolveTime({ time, dayPart, date, weekday, repeat }: ScheduleFields): 
 }
 
 /** Returns the next date on `weekday`. Today counts unless `time` has passed. */
-function findUpcomingWeekday(weekday: number, time: string | null, now: Date): string {
-  const dayCount = countDaysBetweenWeekdays(getIsoWeekday(now), weekday);
+function findUpcomingWeekday(weekday: Weekday, time: ClockTime | null, now: Date): IsoDate {
+  const today = formatDate(now);
+  const dayCount = countDaysBetweenWeekdays(getWeekday(today), weekday);
   const hasPassed = dayCount === 0 && time !== null && time < formatTime(now.getHours(), now.getMinutes());
-  return hasPassed ? addToDate(now, 1, 'week') : addToDate(now, dayCount, 'day');
+  return addDays(today, hasPassed ? DAYS_PER_WEEK : dayCount);
 }
 
-function resolveDate({ date, weekday, dayPart }: ScheduleFields, time: string | null, now: Date): string | null {
+function resolveDate({ date, weekday, dayPart }: ScheduleFields, time: ClockTime | null, now: Date): IsoDate | null {
   const isAfterMidnight = dayPart === 'night' && time !== null && time < formatTime(NIGHT_END_HOUR, 0);
   const namedDate = date ?? (weekday ? findUpcomingWeekday(weekday, isAfterMidnight ? null : time, now) : null);
-  return namedDate && isAfterMidnight ? addToDate(namedDate, 1, 'day') : namedDate;
+  return namedDate && isAfterMidnight ? addDays(namedDate, 1) : namedDate;
 }
 
 /** Returns null when `fields` names an impossible date, or a weekday that its date does not fall on. */
-export function resolveSchedule(fields: ScheduleFields, now: Date): Schedule | null {
+export function resolvePhrase(fields: ScheduleFields, title: string, now: Date): DatePhrase | null {
   if (fields.isImpossible) return null;
-  if (fields.date && fields.weekday && getIsoWeekday(fields.date) !== fields.weekday) return null;
+  if (fields.date && fields.weekday && getWeekday(fields.date) !== fields.weekday) return null;
 
   const time = resolveTime(fields);
   const date = resolveDate(fields, time, now);
-  if (!fields.repeat) return { date, time, recurrence: 'none', weekdays: [] };
+  if (!fields.repeat) return { date, time, title, recurrence: 'none', weekdays: [] };
 
   const { recurrence, weekdays } = fields.repeat;
   const needsWeekday = recurrence === 'weekly' && weekdays.length === 0;
-  return { date, time, recurrence, weekdays: needsWeekday ? [getIsoWeekday(date ?? now)] : weekdays };
+  return { date, time, title, recurrence, weekdays: needsWeekday ? [getWeekday(date ?? formatDate(now))] : weekdays };
 }
