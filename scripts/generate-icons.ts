@@ -24,17 +24,19 @@ interface IconVariant {
 
 const OUTPUT_DIRECTORY = 'assets/icons';
 const CANVAS_SIZE = 1024;
+/** Twice the 72 DPI at which sharp renders one SVG unit as one pixel. */
+const RASTER_DPI = 144;
 const CANVAS_BOUNDS = `x="${-CANVAS_SIZE / 2}" y="${-CANVAS_SIZE / 2}" width="${CANVAS_SIZE}" height="${CANVAS_SIZE}"`;
 
-const BAR_WIDTH = 668;
-const BAR_HEIGHT = 312;
+const BAR_WIDTH = 684;
+const BAR_HEIGHT = 288;
 const BAR_RADIUS = 92;
-const SILHOUETTE_GAP = 36;
+const SILHOUETTE_GAP = 22;
 
-/** Back to front. The origin is the canvas center. */
-const FRONT_BAR: Bar = { centerX: -6, centerY: 176, rotationDegrees: -2 };
-const MIDDLE_BAR: Bar = { centerX: 22, centerY: 6, rotationDegrees: 3 };
-const BACK_BAR: Bar = { centerX: -12, centerY: -160, rotationDegrees: -7 };
+// The origin is the canvas center.
+const FRONT_BAR: Bar = { centerX: -10, centerY: 194, rotationDegrees: -2 };
+const MIDDLE_BAR: Bar = { centerX: 24, centerY: 8, rotationDegrees: 3 };
+const BACK_BAR: Bar = { centerX: -12, centerY: -174, rotationDegrees: -7 };
 
 const ORANGE: Gradient = ['#FF9A3C', '#E8690B'];
 const GREEN: Gradient = ['#3CC878', '#1F9D55'];
@@ -59,18 +61,24 @@ function drawBar(bar: Bar, paintAttributes: string): string {
 }
 
 function drawCheckMark(color: string): string {
-  return `<path d="M-104 6 L-34 74 L106 -72" fill="none" stroke="${color}" stroke-width="66"
+  return `<path d="M-98 4 L-32 68 L100 -66" fill="none" stroke="${color}" stroke-width="64"
     stroke-linecap="round" stroke-linejoin="round" ${formatTransform(FRONT_BAR)}/>`;
 }
 
 function drawShadedBar(id: string, bar: Bar, gradient: Gradient): string {
-  return `${drawGradient(id, gradient)}<g filter="url(#shadow)">${drawBar(bar, `fill="url(#${id})"`)}</g>`;
+  return `${drawGradient(id, gradient)}
+    <clipPath id="${id}-outline">${drawBar(bar, '')}</clipPath>
+    <g filter="url(#shadow)">${drawBar(bar, `fill="url(#${id})"`)}</g>
+    <g clip-path="url(#${id}-outline)">${drawBar(bar, 'fill="none" stroke="url(#highlight)" stroke-width="12"')}</g>`;
 }
 
 function drawShadedArtwork(back: Gradient, middle: Gradient, front: Gradient, checkColor: string): string {
   return `<filter id="shadow" filterUnits="userSpaceOnUse" color-interpolation-filters="sRGB" ${CANVAS_BOUNDS}>
       <feDropShadow dx="0" dy="4" stdDeviation="16" flood-opacity="0.22"/>
     </filter>
+    <linearGradient id="highlight" x2="0" y2="0.4">
+      <stop stop-color="#FFFFFF" stop-opacity="0.4"/><stop offset="1" stop-color="#FFFFFF" stop-opacity="0"/>
+    </linearGradient>
     ${drawShadedBar('back', BACK_BAR, back)}
     ${drawShadedBar('middle', MIDDLE_BAR, middle)}
     ${drawShadedBar('front', FRONT_BAR, front)}
@@ -82,8 +90,13 @@ function drawSilhouette(): string {
   const bars = [BACK_BAR, MIDDLE_BAR, FRONT_BAR].map(
     (bar) => drawBar(bar, `stroke="#000000" stroke-width="${SILHOUETTE_GAP * 2}"`) + drawBar(bar, 'fill="#FFFFFF"'),
   );
-  return `<mask id="silhouette">${bars.join('')}${drawCheckMark('#000000')}</mask>
-    <rect ${CANVAS_BOUNDS} fill="#FFFFFF" mask="url(#silhouette)"/>`;
+  // A blur followed by a threshold rounds the sharp corners that the gaps leave.
+  return `<filter id="round" color-interpolation-filters="sRGB">
+      <feGaussianBlur stdDeviation="10"/>
+      <feComponentTransfer><feFuncA type="linear" slope="20" intercept="-15"/></feComponentTransfer>
+    </filter>
+    <mask id="silhouette">${bars.join('')}${drawCheckMark('#000000')}</mask>
+    <g filter="url(#round)"><rect ${CANVAS_BOUNDS} fill="#FFFFFF" mask="url(#silhouette)"/></g>`;
 }
 
 function drawIcon({ artwork, background, scale }: IconVariant): string {
@@ -98,7 +111,9 @@ function drawIcon({ artwork, background, scale }: IconVariant): string {
 }
 
 async function writeIcon(variant: IconVariant): Promise<void> {
-  const image = sharp(Buffer.from(drawIcon(variant))).resize(variant.pixelSize);
+  // The silhouette's threshold filter removes antialiasing; downsampling a larger raster restores it.
+  const raster = await sharp(Buffer.from(drawIcon(variant)), { density: RASTER_DPI }).toBuffer();
+  const image = sharp(raster).resize(variant.pixelSize, variant.pixelSize, { kernel: 'mitchell' });
   // App Store Connect rejects an app icon that has an alpha channel.
   const output = variant.background ? image.removeAlpha() : image;
   await output.png({ compressionLevel: 9 }).toFile(path.join(OUTPUT_DIRECTORY, variant.fileName));
@@ -106,7 +121,12 @@ async function writeIcon(variant: IconVariant): Promise<void> {
 
 function listVariants(): IconVariant[] {
   const color = drawShadedArtwork(ORANGE, GREEN, BLUE, '#FFFFFF');
-  const grayscale = drawShadedArtwork(['#909090', '#707070'], ['#C4C4C4', '#A0A0A0'], ['#FFFFFF', '#E4E4E4'], '#000000');
+  const grayscale = drawShadedArtwork(
+    ['#909090', '#707070'],
+    ['#C4C4C4', '#A0A0A0'],
+    ['#FFFFFF', '#E4E4E4'],
+    '#000000',
+  );
   const silhouette = drawSilhouette();
 
   return [
@@ -120,7 +140,7 @@ function listVariants(): IconVariant[] {
     // Android 12 and later mask the splash image, so the artwork stays inside the inscribed circle.
     { fileName: 'splash.png', pixelSize: 1024, scale: 1, artwork: color },
     // A status bar icon is 24 dp with 2 dp of padding; 96 px is its xxxhdpi size.
-    { fileName: 'notification.png', pixelSize: 96, scale: 1.18, artwork: silhouette },
+    { fileName: 'notification.png', pixelSize: 96, scale: 1.16, artwork: silhouette },
   ];
 }
 
