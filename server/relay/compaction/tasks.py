@@ -29,10 +29,12 @@ def create_celery(settings: Settings, cloud_providers: CloudProviders) -> Celery
             "global_keyprefix": f"{settings.redis_key_prefix}:",
             "socket_connect_timeout": 5,
             "socket_timeout": 5,
+            # The relay does not wait for Redis: a later request enqueues the job again.
+            "max_retries": 0,
         },
+        # The worker reconnects for as long as Redis is down.
+        broker_connection_max_retries=None,
         task_ignore_result=True,
-        # A later request enqueues a job again, with a new token.
-        task_publish_retry=False,
         worker_enable_remote_control=False,
     )
     cipher = create_token_cipher(settings.secret_key)

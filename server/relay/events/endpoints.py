@@ -49,7 +49,8 @@ async def _receive_token(websocket: WebSocket) -> str:
 
 
 async def _send_changes(websocket: WebSocket, change_event: asyncio.Event) -> None:
-    while True:
-        await change_event.wait()
-        change_event.clear()
-        await websocket.send_json({"type": "changed"})
+    with suppress(WebSocketDisconnect):
+        while True:
+            await change_event.wait()
+            change_event.clear()
+            await websocket.send_json({"type": "changed"})
