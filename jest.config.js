@@ -1,0 +1,25 @@
+const [, ...presetIgnorePatterns] = require('jest-expo/jest-preset').transformIgnorePatterns;
+
+/** Name prefixes of the packages that ship ES modules or JSX. */
+const UNTRANSPILED_PACKAGES = ['@?react-native', '@?expo', '@shopify/flash-list', 'standard-navigation', 'uuid'];
+
+/** Returns a Jest project that runs `testMatch` under the jest-expo preset of `platform`. */
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    // Selects the JavaScript implementation of react-native-worklets; it affects no other package.
+    resolver: 'react-native-worklets/jest/resolver',
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/modules'],
+    setupFilesAfterEnv: ['<rootDir>/jest.setup.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`, ...presetIgnorePatterns],
+    testMatch,
+  };
+}
+
+module.exports = {
+  // Screen tests (.tsx) run on both platforms. Rules and use cases (.ts) have no platform code and run once.
+  projects: [createProject('ios', ['**/*.test.{ts,tsx}']), createProject('android', ['**/*.test.tsx'])],
+  // The first render of the route tree transforms about 2,000 modules when the cache is cold.
+  testTimeout: 240_000,
+};

@@ -1,0 +1,8 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './server/openapi.json',
+  output: 'src/api/generated',
+  plugins: ['@hey-api/typescript', { name: 'zod', requests: false, responses: false }],
+  logs: { file: false },
+});
