@@ -1,0 +1,9 @@
+import type { Preferences } from '@/types/preferences';
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  weekStart: null,
+  appearance: 'system',
+  areRemindersEnabled: true,
+  wallpaperPosition: 'middle',
+  wallpaperDimPercent: 25,
+};

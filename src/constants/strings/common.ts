@@ -1,0 +1,29 @@
+/** Returns "1 to-do" or "1,200 to-dos". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+export const commonStrings = {
+  all: 'All',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  closeSheet: 'Close sheet',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  moveDown: 'Move down',
+  moveUp: 'Move up',
+  none: 'None',
+  openSettings: 'Open Settings',
+  retry: 'Retry',
+  save: 'Save',
+  undo: 'Undo',
+  view: 'View',
+  readFailed: 'Couldn’t refresh this screen.',
+  writeFailed: 'Couldn’t save that change. Please try again.',
+  formSaveFailed: 'Couldn’t save. What you typed is still here, so please try again.',
+  formatReorder: (name: string): string => `Reorder ${name}`,
+  formatPortion: (part: number, total: number): string =>
+    `${part.toLocaleString('en-US')} of ${total.toLocaleString('en-US')}`,
+} as const;

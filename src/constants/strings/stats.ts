@@ -1,0 +1,17 @@
+export const statsStrings = {
+  title: 'Stats',
+  period: 'Period',
+  periods: { week: '7 days', month: '30 days', all: 'All' },
+  completionRate: 'Completion rate',
+  nothingDue: 'Nothing was due in this period',
+  chartTitles: { day: 'Done per day', month: 'Done per month', year: 'Done per year' },
+  categories: 'Categories',
+  streaks: 'Streaks',
+  noStreaksTitle: 'No streaks yet',
+  noStreaksMessage: 'Set a to-do to repeat daily or weekly to start one.',
+  emptyTitle: 'Complete a task to see stats',
+  emptyMessage: 'Your completion rate, streaks and progress by category will appear here.',
+  formatRate: (rate: number | null): string => (rate === null ? '—' : `${rate}%`),
+  formatDone: (portion: string): string => `${portion} done`,
+  formatBest: (count: number): string => `Best ${count.toLocaleString('en-US')}`,
+} as const;

@@ -1,0 +1,66 @@
+import { isEqual } from 'es-toolkit/predicate';
+
+import { MAX_PREVIOUS_SCHEDULES } from '@/constants/limits';
+import type { IsoDate } from '@/types/dates';
+import type { PreviousSchedule, Task } from '@/types/records';
+
+import { addDays, getEarlierDate, getLaterDate } from './dates';
+import { findLastOccurrence, getCurrentSchedule, type Scheduled } from './recurrence';
+
+export type ScheduleRequest = Pick<Task, 'recurrence' | 'weekdays' | 'dueDate'>;
+
+export interface ScheduleClock {
+  today: IsoDate;
+  /** Whether today's occurrence is already done or skipped. */
+  isTodayResolved: boolean;
+}
+
+/** Returns the last date that belongs to history, which a schedule change does not rewrite. */
+function getHistoryEndDate({ today, isTodayResolved }: ScheduleClock): IsoDate {
+  return isTodayResolved ? today : addDays(today, -1);
+}
+
+function archiveSchedule(task: Scheduled, current: PreviousSchedule, clock: ScheduleClock): PreviousSchedule[] {
+  const endDate = getEarlierDate(current.endDate, getHistoryEndDate(clock));
+  if (endDate < current.startDate) return task.previousSchedules;
+  if (task.previousSchedules.length >= MAX_PREVIOUS_SCHEDULES) {
+    throw new RangeError(`previousSchedules.length would exceed MAX_PREVIOUS_SCHEDULES=${MAX_PREVIOUS_SCHEDULES}`);
+  }
+  return [...task.previousSchedules, { ...current, endDate }];
+}
+
+/** Returns `previousSchedules` after `request`. Moving the start of an unchanged pattern earlier archives nothing. */
+function getPreviousSchedules(task: Scheduled, request: ScheduleRequest, clock: ScheduleClock): PreviousSchedule[] {
+  const current = getCurrentSchedule(task);
+  if (!current) return task.previousSchedules;
+  const isSamePattern = request.recurrence === task.recurrence && isEqual(request.weekdays, task.weekdays);
+  const isExtension = isSamePattern && (request.dueDate ?? clock.today) <= current.startDate;
+  return isExtension && !task.repeatEndDate ? task.previousSchedules : archiveSchedule(task, current, clock);
+}
+
+/** Applies new weekdays, a new start date, a pause, a restart, or a change of `recurrence`, and keeps the history. */
+export function changeSchedule<T extends Scheduled>(
+  task: T,
+  changes: Partial<ScheduleRequest>,
+  clock: ScheduleClock,
+): T {
+  const { recurrence, dueDate, weekdays: selectedWeekdays } = { ...task, ...changes };
+  const weekdays = recurrence === 'weekly' ? [...selectedWeekdays].sort() : [];
+  const previousSchedules = getPreviousSchedules(task, { recurrence, weekdays, dueDate }, clock);
+  const changedTask = { ...task, recurrence, weekdays, dueDate, previousSchedules, repeatEndDate: null };
+  if (recurrence === 'none') return changedTask;
+
+  // A past start is allowed only when the user picked it.
+  const isDatePicked = dueDate !== null && dueDate !== task.dueDate;
+  const requestedStart = isDatePicked ? dueDate : getLaterDate(dueDate ?? clock.today, clock.today);
+  const previous = previousSchedules.at(-1);
+  const startDate = previous ? getLaterDate(requestedStart, addDays(previous.endDate, 1)) : requestedStart;
+  return isEqual(changedTask, task) ? task : { ...changedTask, dueDate: startDate };
+}
+
+/** Ends the repeat and keeps its history. A repeat without any history becomes a non-repeating task. */
+export function endSchedule<T extends Scheduled>(task: T, clock: ScheduleClock): T {
+  const repeatEndDate = task.repeatEndDate ?? getHistoryEndDate(clock);
+  const hasHistory = findLastOccurrence(task, repeatEndDate) !== null;
+  return hasHistory ? { ...task, repeatEndDate } : changeSchedule(task, { recurrence: 'none' }, clock);
+}
