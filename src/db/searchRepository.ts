@@ -1,0 +1,91 @@
+import type { IsoDate } from '@/types/dates';
+import type { Task } from '@/types/records';
+import type { SqlConnection, SqlValue } from '@/types/sql';
+import type { CategoryFilter, TodoSection } from '@/types/todos';
+
+import { selectRecords } from './recordRepository';
+import { HAS_SCHEDULE, IS_NON_REPEATING, IS_OPEN_NON_REPEATING } from './taskRepository';
+
+export interface TaskSearch {
+  /** Output of `parseSearchTerms`. */
+  terms: readonly string[];
+  categoryFilter: CategoryFilter | undefined;
+  today: IsoDate;
+}
+
+interface Condition {
+  text: string;
+  parameters: SqlValue[];
+}
+
+const BY_DUE_DATE = 'dueDate, dueTime NULLS LAST, createdAt';
+
+const SECTION_ORDERS: Record<TodoSection, string> = {
+  noDate: 'createdAt DESC',
+  overdue: BY_DUE_DATE,
+  upcoming: BY_DUE_DATE,
+  repeating: 'repeatEndDate IS NOT NULL, createdAt',
+  completed: 'completedAt DESC',
+};
+
+function buildSectionCondition(section: TodoSection, today: IsoDate): Condition {
+  switch (section) {
+    case 'noDate':
+      return { text: `${IS_OPEN_NON_REPEATING} AND dueDate IS NULL`, parameters: [] };
+    case 'overdue':
+      return { text: `${IS_OPEN_NON_REPEATING} AND dueDate < ?`, parameters: [today] };
+    case 'upcoming':
+      return { text: `${IS_OPEN_NON_REPEATING} AND dueDate >= ?`, parameters: [today] };
+    case 'repeating':
+      return { text: `${HAS_SCHEDULE} AND recurrence <> 'none'`, parameters: [] };
+    case 'completed':
+      return { text: `${IS_NON_REPEATING} AND completedAt IS NOT NULL`, parameters: [] };
+  }
+}
+
+/** A task whose category is missing or deleted matches `categoryId: null`. */
+function buildCategoryCondition({ categoryId }: CategoryFilter): Condition {
+  if (categoryId !== null) return { text: 'categoryId = ?', parameters: [categoryId] };
+  return { text: `coalesce(categoryId, '') NOT IN (SELECT id FROM category WHERE deleted = 0)`, parameters: [] };
+}
+
+/** `instr` has no wildcards, so `%`, `_` and quotes in `term` are plain text. */
+function buildTermCondition(term: string): Condition {
+  return {
+    text: '(instr(searchText, ?) OR id IN (SELECT taskId FROM subtask WHERE deleted = 0 AND instr(searchText, ?)))',
+    parameters: [term, term],
+  };
+}
+
+function buildSearchCondition(section: TodoSection, { terms, categoryFilter, today }: TaskSearch): Condition {
+  const conditions = [
+    buildSectionCondition(section, today),
+    ...(categoryFilter ? [buildCategoryCondition(categoryFilter)] : []),
+    ...terms.map(buildTermCondition),
+  ];
+  return {
+    text: conditions.map((condition) => condition.text).join(' AND '),
+    parameters: conditions.flatMap((condition) => condition.parameters),
+  };
+}
+
+export function listMatchingTasks(
+  sql: SqlConnection,
+  section: TodoSection,
+  search: TaskSearch,
+  limit: number,
+): Promise<Task[]> {
+  const { text, parameters } = buildSearchCondition(section, search);
+  const clauses = `WHERE ${text} ORDER BY ${SECTION_ORDERS[section]}, id LIMIT ?`;
+  return selectRecords(sql, 'task', clauses, [...parameters, limit]);
+}
+
+export async function countMatchingTasks(
+  sql: SqlConnection,
+  section: TodoSection,
+  search: TaskSearch,
+): Promise<number> {
+  const { text, parameters } = buildSearchCondition(section, search);
+  const [row] = await sql.queryRows<{ count: number }>(`SELECT count(*) AS count FROM task WHERE ${text}`, parameters);
+  return row?.count ?? 0;
+}
