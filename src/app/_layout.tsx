@@ -1,0 +1,46 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { type ErrorBoundaryProps, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { ColorsProvider } from '@/components/shell/ColorsProvider';
+import { FailureScreen } from '@/components/shell/FailureScreen';
+import { LaunchGate } from '@/components/shell/LaunchGate';
+import { Snackbar } from '@/components/shell/Snackbar';
+import { shellStrings } from '@/constants/strings/shell';
+
+/** Puts the tabs under a screen that a link opens on a cold start, so that Back has a target. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <ColorsProvider>
+      <FailureScreen
+        title={shellStrings.unexpectedErrorTitle}
+        message={shellStrings.unexpectedErrorMessage}
+        onRetry={() => void retry()}
+      />
+    </ColorsProvider>
+  );
+}
+
+export default function AppLayout(): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ColorsProvider>
+          <LaunchGate>
+            <BottomSheetModalProvider>
+              <Stack screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="(tabs)" />
+                <Stack.Screen name="editor" options={{ presentation: 'modal' }} />
+              </Stack>
+              <Snackbar />
+            </BottomSheetModalProvider>
+          </LaunchGate>
+        </ColorsProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

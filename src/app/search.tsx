@@ -1,0 +1,42 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SearchHeader } from '@/components/search/SearchHeader';
+import { SearchResults } from '@/components/search/SearchResults';
+import { CategoryChips } from '@/components/todo/CategoryChips';
+import { Screen } from '@/components/ui/Screen';
+import { SCREEN_MARGIN } from '@/constants/theme';
+import { useSearchResult } from '@/hooks/queries';
+import { useSettledRows } from '@/hooks/useCompletion';
+import type { SearchRequest } from '@/services/search';
+
+const INITIAL_ROW_LIMIT = 25;
+
+export default function AllTodosScreen(): ReactNode {
+  const [search, setSearch] = useState<Omit<SearchRequest, 'today'>>({
+    query: '',
+    categoryFilter: undefined,
+    limit: INITIAL_ROW_LIMIT,
+  });
+  const result = useSettledRows(useSearchResult(search));
+  const changeSearch = (changes: Partial<SearchRequest>): void =>
+    setSearch((current) => ({ ...current, limit: INITIAL_ROW_LIMIT, ...changes }));
+
+  return (
+    <Screen>
+      <View style={styles.controls}>
+        <SearchHeader query={search.query} onChange={(query) => changeSearch({ query })} />
+        <CategoryChips
+          categories={result?.categories ?? []}
+          filter={search.categoryFilter}
+          onChange={(categoryFilter) => changeSearch({ categoryFilter })}
+        />
+      </View>
+      {result && <SearchResults result={result} onLoadMore={() => changeSearch({ limit: 2 * result.request.limit })} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: SCREEN_MARGIN },
+});

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import { addMonths, getMonthRange } from '@/domain/dates';
+import { useToday } from '@/store/deviceState';
+import type { IsoDate } from '@/types/dates';
+
+export interface CalendarSelection {
+  /** Its month is the one on display. */
+  selectedDate: IsoDate;
+  selectDate: (date: IsoDate) => void;
+  /** Selects the first day of another month, or today in the current month. */
+  pageMonth: (monthOffset: number) => void;
+}
+
+export function useCalendarSelection(): CalendarSelection {
+  const today = useToday();
+  // `null` follows today across midnight.
+  const [pickedDate, setPickedDate] = useState<IsoDate | null>(null);
+  const selectedDate = pickedDate ?? today;
+  const selectDate = (date: IsoDate): void => setPickedDate(date === today ? null : date);
+
+  function pageMonth(monthOffset: number): void {
+    const { startDate, endDate } = getMonthRange(addMonths(selectedDate, monthOffset));
+    selectDate(startDate <= today && today <= endDate ? today : startDate);
+  }
+
+  return { selectedDate, selectDate, pageMonth };
+}

@@ -1,0 +1,90 @@
+import { type ReactNode, useState } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import ReorderableList from 'react-native-reorderable-list';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CardRow } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { useScrollPadding } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { editorStrings } from '@/constants/strings/editor';
+import { SPACING } from '@/constants/theme';
+import { createId } from '@/domain/ids';
+
+import { SubtaskField } from './SubtaskField';
+import { useEditorForm } from './useEditorForm';
+
+/** The Editor's one scrolling list: `children` are its header, and the sub-tasks are its draggable rows. */
+export function SubtaskFieldList({ children }: { children: ReactNode }): ReactNode {
+  const { control, getValues } = useEditorForm();
+  const { fields, insert, move, remove } = useFieldArray({ control, name: 'subtasks', keyName: 'fieldKey' });
+  const [addedId, setAddedId] = useState<string | null>(null);
+  const insets = useSafeAreaInsets();
+  const scrollPadding = useScrollPadding();
+
+  function addSubtask(index: number): void {
+    const id = createId();
+    setAddedId(id);
+    insert(index, { id, title: '' }, { shouldFocus: false });
+  }
+
+  function submitSubtask(index: number): void {
+    if (getValues(`subtasks.${index}.title`).trim() === '') Keyboard.dismiss();
+    else addSubtask(index + 1);
+  }
+
+  return (
+    // iOS scrolls the focused field above the keyboard through the list's insets. Android does so when the list shrinks.
+    <KeyboardAvoidingView
+      enabled={Platform.OS === 'android'}
+      behavior="padding"
+      keyboardVerticalOffset={insets.top}
+      style={styles.container}
+    >
+      <ReorderableList
+        data={fields}
+        keyExtractor={(field) => field.id}
+        onReorder={({ from, to }) => move(from, to)}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={scrollPadding}
+        renderItem={({ item, index }) => (
+          <SubtaskField
+            index={index}
+            rowCount={fields.length}
+            hasInitialFocus={item.id === addedId}
+            onMove={move}
+            onSubmit={() => submitSubtask(index)}
+            onRemove={() => remove(index)}
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            {children}
+            <SectionHeader title={editorStrings.subtasks} />
+          </>
+        }
+        ListFooterComponent={
+          <CardRow isFirst={fields.length === 0} isLast>
+            <Touchable label={editorStrings.addSubtask} onPress={() => addSubtask(fields.length)} style={styles.add}>
+              <Icon name="plus" color="primary" />
+              <Text variant="control" color="primary">
+                {editorStrings.addSubtask}
+              </Text>
+            </Touchable>
+          </CardRow>
+        }
+      />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  add: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, minHeight: 52, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipButton } from '@/components/ui/Chip';
+import { buildSuggestion } from '@/domain/suggestion';
+import { useAdapters } from '@/hooks/useServices';
+import { use24HourClock } from '@/store/deviceState';
+import { useWeekStart } from '@/store/preferences';
+
+import { useEditorForm } from './useEditorForm';
+
+export function SuggestionChip(): ReactNode {
+  const { control, applyChanges } = useEditorForm();
+  const [title, dueDate] = useWatch({ control, name: ['title', 'dueDate'] });
+  const { clock } = useAdapters();
+  const weekStart = useWeekStart();
+  const uses24HourClock = use24HourClock();
+  const suggestion = buildSuggestion({ title, dueDate }, { now: clock.getNow(), weekStart, uses24HourClock });
+  if (!suggestion) return null;
+  return (
+    <View aria-live="polite" style={styles.row}>
+      <ChipButton
+        label={suggestion.label}
+        variant="tinted"
+        icon={suggestion.changes.recurrence ? 'repeat' : 'calendar-plus'}
+        onPress={() => applyChanges(suggestion.changes)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+});

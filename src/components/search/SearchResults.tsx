@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { TodoList } from '@/components/todo/TodoList';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ScreenScrollView } from '@/components/ui/Screen';
+import { searchStrings } from '@/constants/strings/search';
+import { todoStrings } from '@/constants/strings/todo';
+import type { SearchResult } from '@/services/search';
+
+interface Props {
+  result: SearchResult;
+  onLoadMore: () => void;
+}
+
+export function SearchResults({ result, onLoadMore }: Props): ReactNode {
+  const { query, categoryFilter } = result.request;
+  if (result.sections.length === 0) {
+    return (
+      <ScreenScrollView>
+        {query.trim() !== '' || categoryFilter ? (
+          <EmptyState icon="magnify" title={searchStrings.noResultsTitle} message={searchStrings.noResultsMessage} />
+        ) : (
+          <EmptyState title={searchStrings.emptyTitle} message={searchStrings.emptyMessage}>
+            <Button label={todoStrings.add} icon="plus" onPress={() => router.navigate('/editor')} />
+          </EmptyState>
+        )}
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <TodoList
+      showsDates
+      scrollResetKey={`${categoryFilter?.categoryId}/${query}`}
+      sections={result.sections.map(({ section, matchCount, todos }) => ({
+        key: section,
+        header: { title: searchStrings.sections[section], note: matchCount.toLocaleString('en-US') },
+        todos,
+      }))}
+      onEndReached={result.hasMore ? onLoadMore : undefined}
+    />
+  );
+}

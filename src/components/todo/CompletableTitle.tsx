@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+
+interface Props {
+  title: string;
+  isDone: boolean;
+  /** Renders the title of a screen instead of a row. */
+  isHeading?: boolean;
+}
+
+/** A title that is struck through when done. */
+export function CompletableTitle({ title, isDone, isHeading }: Props): ReactNode {
+  return (
+    <Text
+      role={isHeading ? 'heading' : undefined}
+      variant={isHeading ? 'title' : 'body'}
+      color={isDone ? 'secondaryText' : 'text'}
+      style={isDone && styles.done}
+    >
+      {title}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  done: { textDecorationLine: 'line-through' },
+});

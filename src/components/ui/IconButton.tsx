@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type ColorName, RADIUS } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
+
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  color?: ColorName;
+  background?: ColorName;
+}
+
+export function IconButton({ label, icon, onPress, color, background = 'surface' }: Props): ReactNode {
+  const colors = useColors();
+  return (
+    <Touchable label={label} onPress={onPress} style={[styles.button, { backgroundColor: colors[background] }]}>
+      <Icon name={icon} size={22} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,52 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { delay } from 'es-toolkit/promise';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useState } from 'react';
+
+import { getTodoKey } from '@/domain/todos';
+import { type CompletionRequest, setCompletion } from '@/services/completion';
+import { addPendingCompletion, usePendingCompletions } from '@/store/pendingCompletions';
+
+import { LOCAL_QUERY_KEY } from './useLocalQuery';
+import { useWrite } from './useWrite';
+
+/** How long a checked row stays at its index before the list reorders. */
+const REORDER_DELAY_MS = 550;
+
+interface Completion {
+  isDone: boolean;
+  toggleDone: () => void;
+}
+
+/** Drives one checkbox. It responds before the write finishes, and a failed write restores `isStoredDone`. */
+export function useCompletion(target: Omit<CompletionRequest, 'done'>, isStoredDone: boolean): Completion {
+  const runWrite = useWrite();
+  const queryClient = useQueryClient();
+  const key = `${getTodoKey(target)}/${target.subtaskId ?? ''}`;
+  const isDone = usePendingCompletions((pending) => pending[key]?.done) ?? isStoredDone;
+
+  async function saveDone(done: boolean): Promise<void> {
+    const removePendingCompletion = addPendingCompletion(key, done);
+    void impactAsync(done ? ImpactFeedbackStyle.Medium : ImpactFeedbackStyle.Light);
+    const isSaved = await runWrite((context) => setCompletion(context, { ...target, done }));
+    if (isSaved) {
+      await delay(REORDER_DELAY_MS);
+      // Joins the reads that the write started, if any is still in progress.
+      await queryClient.refetchQueries(
+        { queryKey: [LOCAL_QUERY_KEY], fetchStatus: 'fetching' },
+        { cancelRefetch: false },
+      );
+    }
+    removePendingCompletion();
+  }
+
+  return { isDone, toggleDone: () => void saveDone(!isDone) };
+}
+
+/** Keeps returning the previous `rows` while a check-off is pending, so that no row moves under the finger. */
+export function useSettledRows<Rows>(rows: Rows): Rows {
+  const [settledRows, setSettledRows] = useState(rows);
+  const isOutdated = usePendingCompletions((pending) => rows !== settledRows && Object.keys(pending).length === 0);
+  if (isOutdated) setSettledRows(rows);
+  return settledRows ?? rows;
+}

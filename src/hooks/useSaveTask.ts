@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+
+import { commonStrings } from '@/constants/strings/common';
+import { describeDestination, type EditorOrigin } from '@/domain/saveDestination';
+import type { TaskEdit } from '@/domain/taskEdit';
+import { saveTask } from '@/services/tasks';
+import { useToday } from '@/store/deviceState';
+import { hideSnackbar, showSnackbar } from '@/store/snackbar';
+
+import { useCategoryLabels } from './queries';
+import { useWrite } from './useWrite';
+
+/** Returns a function that saves the Editor's form, and says where the to-do went if `origin` does not list it. */
+export function useSaveTask(taskId: string, origin: EditorOrigin | undefined): (edit: TaskEdit) => Promise<boolean> {
+  const runWrite = useWrite();
+  const today = useToday();
+  const categories = useCategoryLabels() ?? [];
+  return async (edit) => {
+    hideSnackbar();
+    const isSaved = await runWrite((context) => saveTask(context, taskId, edit));
+    if (!isSaved) return false;
+    const text = origin && describeDestination(edit.submitted, origin, { today, categories });
+    const openDetail = (): void => router.push({ pathname: '/task/[id]', params: { id: taskId } });
+    if (text) showSnackbar({ text, action: { label: commonStrings.view, onPress: openDetail } });
+    return true;
+  };
+}
