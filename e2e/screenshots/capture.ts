@@ -1,0 +1,26 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { expect } from '../support/app';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+/** Rules about the HTML document and keyboard focus, neither of which the phone app has. */
+const BROWSER_ONLY_RULES = ['meta-viewport', 'scrollable-region-focusable', 'aria-hidden-focus'];
+const ANIMATION_DURATION_MS = 800;
+
+/** Saves `screenshots/<name>-light.png` and `-dark.png`, and asserts that both pass the accessibility rules. */
+export async function captureState(page: Page, name: string) {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(200);
+    await page.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .withTags(WCAG_TAGS)
+      .disableRules(BROWSER_ONLY_RULES)
+      .analyze();
+    const findings = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 160)}`));
+    expect.soft(findings, `${name}-${colorScheme}`).toEqual([]);
+  }
+}
