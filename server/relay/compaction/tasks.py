@@ -35,6 +35,7 @@ def create_celery(settings: Settings, cloud_providers: CloudProviders) -> Celery
         # The worker reconnects for as long as Redis is down.
         broker_connection_max_retries=None,
         task_ignore_result=True,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
     )
     cipher = create_token_cipher(settings.secret_key)

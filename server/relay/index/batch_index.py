@@ -10,6 +10,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import and_, col, delete, select
@@ -22,6 +23,18 @@ from relay.index.models import Batch, CloudAccount
 SMALL_BATCH_BYTES = 64 * 1024
 MIN_CURSOR = datetime.fromtimestamp(0, UTC)
 CURSOR_STEP = timedelta(milliseconds=1)
+
+# One statement reads both tables, so the batches always belong to the returned epoch.
+SELECT_SNAPSHOT = (
+    select(CloudAccount, Batch)
+    .outerjoin(
+        Batch,
+        and_(Batch.account_key == CloudAccount.key, col(Batch.committed_at) > bindparam("since")),
+    )
+    .where(CloudAccount.key == bindparam("account_key"))
+    .order_by(col(Batch.committed_at))
+    .limit(bindparam("limit"))
+)
 
 
 class StaleIndexError(Exception):
@@ -43,22 +56,10 @@ class BatchIndex:
     async def read_snapshot(
         self, since: datetime | None = None, limit: int | None = None
     ) -> IndexSnapshot | None:
-        """Return the account and its batches after `since`, or None if it has no index.
-
-        One statement reads both, so the batches always belong to the returned epoch.
-        """
-        is_requested = and_(
-            Batch.account_key == CloudAccount.key, Batch.committed_at > (since or MIN_CURSOR)
-        )
-        statement = (
-            select(CloudAccount, Batch)
-            .outerjoin(Batch, is_requested)
-            .where(CloudAccount.key == self.account_key)
-            .order_by(col(Batch.committed_at))
-            .limit(limit)
-        )
+        """Return the account and its batches after `since`, or None if it has no index."""
+        params = {"account_key": self.account_key, "since": since or MIN_CURSOR, "limit": limit}
         async with AsyncSession(self.engine) as session:
-            rows = (await session.exec(statement)).all()
+            rows = (await session.exec(SELECT_SNAPSHOT, params=params)).all()
         if not rows:
             return None
         return IndexSnapshot(rows[0][0], [batch for _, batch in rows if batch is not None])

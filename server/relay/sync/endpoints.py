@@ -77,7 +77,7 @@ async def pull_records(
 def _build_batch_content(body: PushRequest) -> BatchContent:
     """Convert through JSON, which proves that unvalidated unknown fields can be read back."""
     try:
-        return BatchContent.model_validate_json(body.model_dump_json(exclude={"epoch"}))
+        return BatchContent.decode_json(body.model_dump_json(exclude={"epoch"}))
     except ValueError:
         issue = {"loc": ("body", "records"), "type": "json_invalid"}
         raise RequestValidationError([issue]) from None
