@@ -1,0 +1,1 @@
+export type { SyncRecord } from '@/api/generated/types.gen';
