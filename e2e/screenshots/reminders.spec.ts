@@ -1,0 +1,47 @@
+import { buildTask } from '@dev/testing/builders';
+
+import { captureState } from './capture';
+import { expect, openApp, test } from '../support/app';
+import { presetNotifications } from '../support/reminders';
+
+const STATES = {
+  upcoming: { permission: 'granted' },
+  'not-set-up': { permission: 'undetermined' },
+  denied: { permission: 'denied' },
+  inexact: { permission: 'granted', canScheduleExactAlarms: false },
+} as const;
+
+for (const [name, state] of Object.entries(STATES)) {
+  test(`Reminders: ${name}`, async ({ page }) => {
+    await presetNotifications(page, state);
+    await openApp(page, { path: '/reminders', parameters: { data: 'sample' } });
+    await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible();
+    await captureState(page, `reminders-${name}`);
+  });
+}
+
+test('Reminders: empty, then off', async ({ page }) => {
+  await presetNotifications(page, STATES.upcoming);
+  await openApp(page, { path: '/reminders' });
+  await expect(page.getByText('No upcoming reminders')).toBeVisible();
+  await captureState(page, 'reminders-empty');
+  await page.getByText('Remind me').tap();
+  await captureState(page, 'reminders-off');
+});
+
+const VIEWPORTS = { small: { width: 320, height: 640 }, tablet: { width: 820, height: 1180 } };
+
+for (const [device, viewport] of Object.entries(VIEWPORTS)) {
+  test(`Reminders: ${device}`, async ({ page }) => {
+    const title = 'Call the property manager about the heating in the guest room';
+    await page.setViewportSize(viewport);
+    await presetNotifications(page, STATES.denied);
+    await openApp(page, {
+      path: '/reminders',
+      records: [buildTask({ title, dueTime: '15:00', recurrence: 'weekly', weekdays: [3, 6] })],
+      parameters: { clock: '12' },
+    });
+    await expect(page.getByRole('heading', { name: 'Saturday' })).toBeVisible();
+    await captureState(page, `${device}-reminders`);
+  });
+}
