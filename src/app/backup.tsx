@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { BackupSteps } from '@/components/backup/BackupSteps';
+import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { settingsStrings } from '@/constants/strings/settings';
+
+export default function BackupScreen(): ReactNode {
+  return (
+    <Screen>
+      <StackHeader title={settingsStrings.backup} />
+      <ScreenScrollView>
+        <BackupSteps />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { backupStrings } from '@/constants/strings/backup';
+import { commonStrings } from '@/constants/strings/common';
+import type { BackupFailure } from '@/hooks/useBackup';
+
+/** The causes that choosing another file does not fix. */
+const DEVICE_CAUSES: BackupFailure['cause'][] = ['exportFailed', 'exportTooLarge', 'restoreFailed'];
+
+export function FailureState({ failure, onClose }: { failure: BackupFailure; onClose: () => void }): ReactNode {
+  const { cause, recordIndex, retryOperation } = failure;
+  const { title, message } = backupStrings.failures[cause];
+  const isDeviceFailure = DEVICE_CAUSES.includes(cause);
+  return (
+    <EmptyState
+      icon={isDeviceFailure ? 'alert-circle-outline' : 'file-alert-outline'}
+      tone="danger"
+      title={title}
+      message={recordIndex === undefined ? message : backupStrings.formatInvalidEntry(recordIndex + 1)}
+    >
+      <Button
+        label={isDeviceFailure ? commonStrings.retry : backupStrings.chooseAnotherFile}
+        onPress={retryOperation}
+      />
+      <Button label={commonStrings.cancel} variant="surface" onPress={onClose} />
+    </EmptyState>
+  );
+}

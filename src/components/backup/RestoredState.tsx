@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { backupStrings } from '@/constants/strings/backup';
+import { SPACING } from '@/constants/theme';
+import type { RestoreSummary } from '@/types/backup';
+
+import { EffectList } from './EffectList';
+
+export function RestoredState({ summary }: { summary: RestoreSummary }): ReactNode {
+  return (
+    <>
+      <EmptyState icon="check" tone="success" title={backupStrings.doneTitle} message={backupStrings.doneMessage} />
+      <EffectList summary={summary} stage="applied" />
+      <Button label={backupStrings.openToday} onPress={() => router.dismissTo('/')} style={styles.action} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { marginTop: SPACING.xl },
+});

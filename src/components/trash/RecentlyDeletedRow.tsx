@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { NavigationRow } from '@/components/ui/NavigationRow';
+import { trashStrings } from '@/constants/strings/trash';
+import { useTrashCount } from '@/hooks/useTrash';
+
+export function RecentlyDeletedRow(): ReactNode {
+  const deletedCount = useTrashCount();
+  return (
+    <NavigationRow
+      icon="trash-can-outline"
+      label={trashStrings.title}
+      value={deletedCount ? deletedCount.toLocaleString('en-US') : undefined}
+      onPress={() => router.navigate('/recently-deleted')}
+    />
+  );
+}
