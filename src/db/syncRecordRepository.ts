@@ -1,13 +1,9 @@
-import type { DataRecord } from '@/types/records';
 import type { SqlConnection } from '@/types/sql';
-import type { SyncRecord } from '@/types/sync';
+import type { RecordKey, SyncRecord } from '@/types/sync';
 
 import { findDeletionMarkers, removeDeletionMarkers, upsertDeletionMarkers } from './deletionMarkerRepository';
 import { enqueueRecords } from './outboxRepository';
-import { findRecords, upsertRecords } from './recordRepository';
-
-/** For a deletion marker, `type` is that of the record that it replaces. */
-export type RecordKey = Pick<DataRecord, 'type' | 'id'>;
+import { findRecords, RECORD_TYPES, upsertRecords } from './recordRepository';
 
 /** Returns the stored record or deletion marker of each of `keys`, by id. */
 export async function findSyncRecords(
@@ -30,4 +26,12 @@ export async function storeSyncRecords(sql: SqlConnection, records: readonly Syn
   await removeDeletionMarkers(sql, dataRecordIds);
   await upsertRecords(sql, dataRecords);
   await enqueueRecords(sql, records);
+}
+
+/** Whether any record or tombstone is stored. */
+export async function hasStoredRecords(sql: SqlConnection): Promise<boolean> {
+  const rows = await sql.queryRows(
+    `${RECORD_TYPES.map((type) => `SELECT id FROM ${type}`).join(' UNION ALL ')} LIMIT 1`,
+  );
+  return rows.length > 0;
 }

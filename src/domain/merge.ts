@@ -1,10 +1,13 @@
+import { v5 as deriveUuid } from 'uuid';
+
 import type { DataRecord, DeletionMarker, Subtask, Task } from '@/types/records';
 import type { SyncRecord } from '@/types/sync';
 
-import { createId } from './ids';
 import { advanceTimestamp } from './versions';
 
 type Version = Pick<SyncRecord, 'type' | 'updatedAt' | 'revisionId'>;
+
+const COMBINED_REVISION_NAMESPACE = 'c4a1e7d2-3f68-4b09-8e55-2d9b6a70f1c3';
 
 /** Both fields have a fixed width, so the key sorts by `updatedAt`, then by `revisionId`, then a marker last. */
 function getVersionKey({ type, updatedAt, revisionId }: Version): string {
@@ -24,9 +27,15 @@ function hasFieldGroups(record: SyncRecord): record is Task | Subtask {
   return record.type === 'task' || record.type === 'subtask';
 }
 
-/** The current time is not used: a merge is not an edit, and must not supersede a later one. */
-function buildNextVersion({ updatedAt }: Version): Omit<Version, 'type'> {
-  return { updatedAt: advanceTimestamp(updatedAt, updatedAt), revisionId: createId() };
+/**
+ * Returns the version that immediately follows `newer`, so that a combination never supersedes a later edit.
+ * Every device derives the same one, so only the first has to push it.
+ */
+function deriveCombinedVersion(newer: Version, older: Version): Omit<Version, 'type'> {
+  return {
+    updatedAt: advanceTimestamp(newer.updatedAt, newer.updatedAt),
+    revisionId: deriveUuid(newer.revisionId + older.revisionId, COMBINED_REVISION_NAMESPACE),
+  };
 }
 
 function copyCompletion(target: Task | Subtask, source: Task | Subtask): Task | Subtask {
@@ -48,12 +57,12 @@ export function mergeVersions(stored: SyncRecord, incoming: SyncRecord): SyncRec
 
   // A marker stands for a deletion, which is an edit. A later check alone does not undo it.
   if (older.type === 'deletionMarker' && older.updatedAt > newer.editedAt) {
-    return { ...older, ...buildNextVersion(newer) };
+    return { ...older, ...deriveCombinedVersion(newer, older) };
   }
   if (!hasFieldGroups(older)) return newer;
 
   const lastEdited = older.editedAt > newer.editedAt ? older : newer;
   const lastChecked = older.completionUpdatedAt > newer.completionUpdatedAt ? older : newer;
   if (lastEdited === newer && lastChecked === newer) return newer;
-  return { ...copyCompletion(lastEdited, lastChecked), ...buildNextVersion(newer) };
+  return { ...copyCompletion(lastEdited, lastChecked), ...deriveCombinedVersion(newer, older) };
 }

@@ -1,7 +1,7 @@
-import { findSyncRecords, type RecordKey, storeSyncRecords } from '@/db/syncRecordRepository';
+import { findSyncRecords, storeSyncRecords } from '@/db/syncRecordRepository';
 import { mergeVersions } from '@/domain/merge';
 import type { SqlConnection } from '@/types/sql';
-import type { SyncRecord } from '@/types/sync';
+import type { RecordKey, SyncRecord } from '@/types/sync';
 
 function toRecordKey(record: SyncRecord): RecordKey {
   return record.type === 'deletionMarker' ? { type: record.recordType, id: record.id } : record;
