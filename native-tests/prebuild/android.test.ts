@@ -5,8 +5,8 @@ import { describe, it } from 'node:test';
 
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
-import appContract from '../../fixtures/widget/app-contract.json';
 import { generateProject, runAutolinking } from './generatedProject';
+import appContract from '../../fixtures/widget/app-contract.json';
 
 type PermissionEntry = AndroidConfig.Manifest.ManifestUsesPermission['$'];
 

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { after } from 'node:test';
 
 const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
-const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'modules', 'targets'];
+const PREBUILD_INPUTS = ['app.config.ts', 'app.json', 'package.json', 'assets', 'modules', 'src', 'targets'];
 
 function runPackageCommand(projectDirectory: string, commandArguments: string[]): string {
   return execFileSync('npx', commandArguments, {

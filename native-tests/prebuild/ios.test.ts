@@ -6,8 +6,8 @@ import { describe, it } from 'node:test';
 import { PBXCopyFilesBuildPhase, PBXNativeTarget, XcodeProject } from '@bacons/xcode';
 import plist from '@expo/plist';
 
-import appContract from '../../fixtures/widget/app-contract.json';
 import { generateProject, runAutolinking } from './generatedProject';
+import appContract from '../../fixtures/widget/app-contract.json';
 
 /** Xcode's `dstSubfolderSpec` for the PlugIns directory of the app bundle. */
 const PLUGINS_DESTINATION = 13;
