@@ -14,7 +14,6 @@ import {
   openTab,
   saveEditor,
   setClock,
-  test,
 } from './support/app';
 import {
   listScheduledReminders,
@@ -23,6 +22,8 @@ import {
   respondToReminder,
   toggleSystemSetting,
 } from './support/reminders';
+import { test } from './support/syncedDevices';
+import { checkOffInWidget, getWidgetTitles, returnToApp, showWidgets } from './support/widget';
 
 const task = buildTask({ title: 'Pay rent', dueTime: '15:00' });
 const habit = buildTask({ title: 'Stretch', dueTime: '18:00', recurrence: 'daily' });
@@ -117,4 +118,36 @@ test('a time that daylight saving skips alerts at the next valid minute', async 
   const { scheduled } = await readNotificationState(page);
 
   expect(scheduled).toMatchObject([{ alertAt: new Date('2027-03-28T03:00+02:00').toISOString() }]);
+});
+
+test('Done removes the to-do from the widget', async ({ page }) => {
+  await openWithReminders(page, [task, habit]);
+
+  await respondToReminder(page, 'Done');
+
+  await showWidgets(page);
+  await expect(getWidgetTitles(page)).toHaveText(['Stretch']);
+});
+
+test('a to-do that is checked in the widget has no reminder', async ({ page }) => {
+  await openWithReminders(page, [task]);
+
+  await showWidgets(page);
+  await checkOffInWidget(page, 'Pay rent');
+  await returnToApp(page);
+
+  await expect.poll(() => listScheduledReminders(page)).toEqual([]);
+});
+
+test('Done on one device cancels the reminder on the other', async ({ openSyncedDevice }) => {
+  const phone = await openSyncedDevice({ path: '/reminders', records: [task], parameters: { panel: 'on' } });
+  const tablet = await openSyncedDevice({ path: '/reminders' });
+  for (const device of [phone, tablet]) {
+    await getButton(device, 'Allow notifications').tap();
+    await expect.poll(() => listScheduledReminders(device)).toHaveLength(1);
+  }
+
+  await respondToReminder(phone, 'Done');
+
+  await expect.poll(() => listScheduledReminders(tablet)).toEqual([]);
 });

@@ -3,6 +3,7 @@ import { buildTask } from '@dev/testing/builders';
 import { captureState } from './capture';
 import { expect, openApp, test } from '../support/app';
 import { presetNotifications } from '../support/reminders';
+import { setForeground } from '../support/syncedDevices';
 
 const STATES = {
   upcoming: { permission: 'granted' },
@@ -27,6 +28,16 @@ test('Reminders: empty, then off', async ({ page }) => {
   await captureState(page, 'reminders-empty');
   await page.getByText('Remind me').tap();
   await captureState(page, 'reminders-off');
+});
+
+test('Reminders: failed', async ({ page }) => {
+  await presetNotifications(page, STATES.upcoming);
+  await openApp(page, { path: '/reminders', records: [buildTask({ dueTime: '15:00' })] });
+  await expect(page.getByRole('button', { name: 'Buy stamps' })).toBeVisible();
+  await page.evaluate(() => globalThis.dayhuePreview.setDatabaseFault('read'));
+  await setForeground(page, true);
+  await expect(page.getByText('Couldn’t update your reminders')).toBeVisible();
+  await captureState(page, 'reminders-failed');
 });
 
 const VIEWPORTS = { small: { width: 320, height: 640 }, tablet: { width: 820, height: 1180 } };

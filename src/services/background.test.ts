@@ -1,10 +1,14 @@
 import type { DataRecord } from '@/types/records';
+import { createMemoryServer } from '@dev/syncServer/memoryServer';
 import { buildTask, NOW, TODAY } from '@dev/testing/builders';
+import { createMemoryRelayAccess } from '@dev/testing/memoryRelayAccess';
 import { createReminderDevice, type ReminderDevice } from '@dev/testing/reminderDevice';
+import { createSyncedDevice, syncDevices } from '@dev/testing/syncedDevices';
 
 import { loadAgenda } from './agenda';
 import type { ServiceContext } from './context';
 import { completeReminder } from './reminders/completeReminder';
+import { rescheduleTask } from './tasks';
 
 const task = buildTask({ title: 'Pay rent', dueTime: '15:00' });
 const habit = buildTask({ title: 'Stretch', dueTime: '15:00', recurrence: 'daily' });
@@ -115,5 +119,35 @@ describe('the periodic task', () => {
     await device.backgroundTasks.runPeriodicTask();
 
     expect(await listStatuses(device)).toEqual(['done']);
+  });
+});
+
+describe('with a second device', () => {
+  async function createDevicePair() {
+    const server = createMemoryServer();
+    const phone = await createReminderDevice([task], {}, { relay: createMemoryRelayAccess({ server }) });
+    const tablet = await createSyncedDevice(server);
+    await phone.backgroundTasks.runPeriodicTask();
+    await syncDevices(tablet);
+    return { phone, tablet };
+  }
+
+  it('uploads a Done action', async () => {
+    const { phone, tablet } = await createDevicePair();
+
+    await pressDone(phone);
+    await syncDevices(tablet);
+
+    expect(await listStatuses(tablet)).toEqual(['done']);
+  });
+
+  it('moves the reminder of a to-do that the other device moved', async () => {
+    const { phone, tablet } = await createDevicePair();
+    await rescheduleTask(tablet, task.id, '2027-03-12');
+    await syncDevices(tablet);
+
+    await phone.backgroundTasks.runPeriodicTask();
+
+    expect(phone.getNotificationState().scheduled).toMatchObject([{ date: '2027-03-12' }]);
   });
 });

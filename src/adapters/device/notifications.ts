@@ -75,12 +75,15 @@ function decodeEntries(entries: { notification: Notification }[]): ReminderNotif
 function setEventHandler(handler: ReminderEventHandler): void {
   async function forwardEvent(nativeEvent: Event): Promise<void> {
     const event = decodeEvent(nativeEvent);
-    if (event) await handler(event);
+    if (!event) return;
+    await handler(event);
+    // The library keeps each press as the initial notification until it is read. A JavaScript reload would repeat it.
+    if (event.type === 'press') await notifee.getInitialNotification();
   }
 
   notifee.onBackgroundEvent(forwardEvent);
   // This also connects the native emitter, which on iOS then sends the event that launched the app.
-  notifee.onForegroundEvent((event) => void forwardEvent(event));
+  notifee.onForegroundEvent((event) => void forwardEvent(event).catch(console.warn));
   if (Platform.OS === 'android') {
     // A relaunch from Recents reports the old notification again, without the pressAction that decodeEvent requires.
     notifee

@@ -29,7 +29,7 @@ export function ReminderSwitch(): ReactNode {
           </View>
         </Pressable>
         <Switch
-          aria-label={reminderStrings.switchLabel}
+          accessibilityLabel={reminderStrings.switchLabel}
           value={isEnabled}
           onValueChange={setEnabled}
           trackColor={{ true: colors.primary, false: colors.chartNeutral }}

@@ -74,7 +74,7 @@ describe('the Reminders screen', () => {
   it('cancels the reminders when the switch is turned off', async () => {
     const device = await launchApp('/reminders', [task]);
 
-    fireEvent(screen.getByRole('switch', { name: 'Remind me' }), 'valueChange', false);
+    fireEvent(screen.getByLabelText('Remind me'), 'valueChange', false);
     await advanceTime(RECONCILE_DELAY_MS);
 
     expect(device.getNotificationState().scheduled).toEqual([]);
