@@ -42,7 +42,7 @@ export function useWallpaperMaker(captureViewRef: ViewRef): WallpaperMaker {
     if (status === 'denied' && (await photoLibrary.hasSavePermission())) setStatus('idle');
   });
 
-  /** Runs one operation at a time. It resolves to the next status. */
+  /** Runs `operation`, which resolves to the next status, unless another operation is running. */
   function runOperation(
     pendingStatus: WallpaperStatus,
     failureStatus: WallpaperStatus,
@@ -67,6 +67,10 @@ export function useWallpaperMaker(captureViewRef: ViewRef): WallpaperMaker {
     setStatus('photoFailed');
   }
 
+  function saveImage(): void {
+    if (isBackdropDisplayed) runOperation('saving', 'saveFailed', () => saveWallpaper(context, captureViewRef, size));
+  }
+
   const content = agenda && buildWallpaperContent(agenda.date, agenda.todos);
   return {
     ...backdropState,
@@ -74,7 +78,7 @@ export function useWallpaperMaker(captureViewRef: ViewRef): WallpaperMaker {
     status: isBackdropDisplayed ? status : 'openingPhoto',
     choosePhoto: () => runOperation('openingPhoto', 'photoFailed', openPhoto),
     rejectPhoto,
-    saveImage: () => runOperation('saving', 'saveFailed', () => saveWallpaper(context, captureViewRef, size)),
+    saveImage,
     openPermissionSettings: () => void photoLibrary.openPermissionSettings().catch(console.warn),
     resetStatus: () => setStatus('idle'),
   };

@@ -6,6 +6,7 @@ import { useColors } from '@/hooks/useColors';
 import type { Size } from '@/types/wallpaper';
 
 export const THUMBNAIL_SIZE: Size = { width: 36, height: 36 };
+const THUMBNAIL_RADIUS = 9;
 
 interface Props {
   label: string;
@@ -25,12 +26,16 @@ export function BackgroundOption({ label, isSelected, onSelect, children }: Prop
       onPress={onSelect}
       style={[styles.ring, { borderColor: isSelected ? colors.primary : 'transparent' }]}
     >
-      <View style={styles.thumbnail}>{children}</View>
+      <View style={styles.thumbnail}>
+        {children}
+        <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colors.chartNeutral }]} />
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   ring: { padding: 2, borderWidth: 2, borderRadius: 13 },
-  thumbnail: { borderRadius: 9, overflow: 'hidden', pointerEvents: 'none' },
+  outline: { borderWidth: StyleSheet.hairlineWidth, borderRadius: THUMBNAIL_RADIUS, opacity: 0.5 },
+  thumbnail: { borderRadius: THUMBNAIL_RADIUS, overflow: 'hidden', pointerEvents: 'none' },
 });

@@ -19,7 +19,7 @@ export const wallpaperStrings = {
   saveFailedTitle: 'Couldn’t save to Photos',
   saveFailedMessage: 'Your storage may be full.',
   deniedTitle: 'Dayhue can’t save to your photos',
-  deniedMessage: 'Allow photo access in Settings to save your wallpaper. Your photos never leave this device.',
+  deniedMessage: 'Allow photo access in Settings to save your wallpaper. Your photos stay private.',
   notNow: 'Not now',
   savedTitle: 'Saved to Photos',
   savedMessage: 'To put it on your lock screen:',
