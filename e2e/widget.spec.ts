@@ -16,6 +16,7 @@ import {
   openTab,
   test,
 } from './support/app';
+import { listScheduledReminders, presetNotifications } from './support/reminders';
 import {
   checkOffInWidget,
   getWidget,
@@ -92,6 +93,17 @@ test('a tap is applied when the running app returns to the foreground', async ({
   await returnToApp(page);
 
   await expect(getCheckbox(page, 'Pay rent')).toBeChecked();
+});
+
+test('a tap cancels the reminder with the app closed', async ({ page }) => {
+  await presetNotifications(page, { permission: 'granted' });
+  await openWidgets(page, [buildTask({ title: 'Pay rent', dueTime: '15:00' })]);
+  await expect.poll(() => listScheduledReminders(page)).toHaveLength(1);
+  await showWidgetsWithoutApp(page);
+
+  await checkOffInWidget(page, 'Pay rent');
+
+  await expect.poll(() => listScheduledReminders(page)).toEqual([]);
 });
 
 test('a checked daily to-do is open on the next day with the app closed', async ({ page }) => {

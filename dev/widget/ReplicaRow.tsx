@@ -7,12 +7,11 @@ import type { IsoDate } from '@/types/dates';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { checkOffRow } from './checkOff';
 import type { WidgetRow } from './dayContent';
 import { HORIZONTAL_MARGIN, type WidgetFamily } from './families';
 import { launchApp } from './launchApp';
-import { previewClock } from '../standIns/clock';
 import { useRegionalSettings } from '../standIns/regionalSettings';
-import { previewWidgetContainer } from '../standIns/widgetContainer';
 
 const CHECKBOX_SIZE = 17;
 const GAP = 7;
@@ -36,7 +35,7 @@ export function ReplicaRow({ row, date, family, fontSize }: Props): ReactNode {
         role="checkbox"
         aria-checked={false}
         aria-label={subtaskId ? `Check off sub-task ${title}` : `Check off ${title}`}
-        onPress={() => previewWidgetContainer.recordTap({ taskId, subtaskId, date }, previewClock.getNow())}
+        onPress={() => void checkOffRow({ taskId, subtaskId, date })}
         style={[styles.checkboxTarget, padding, subtaskId !== undefined && styles.indented]}
       >
         <View style={[styles.checkbox, { borderColor: colorHex }, outline]} />
