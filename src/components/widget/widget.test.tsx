@@ -1,6 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
-import { AppState, type AppStateStatus, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
+import { resetAppState, setAppState } from '@dev/testing/appState';
 import { buildTask, NOW, TODAY } from '@dev/testing/builders';
 import { advanceTime, pressControl, renderApp, renderRoutes } from '@dev/testing/renderApp';
 import { storeRecords } from '@dev/testing/storeRecords';
@@ -17,17 +18,7 @@ async function launchApp() {
   return device;
 }
 
-async function setAppState(state: AppStateStatus) {
-  AppState.currentState = state;
-  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls.filter(([event]) => event === 'change');
-  await act(async () => subscriptions.forEach(([, listener]) => listener(state)));
-  await advanceTime(0);
-}
-
-beforeEach(() => {
-  AppState.currentState = 'active';
-  jest.mocked(AppState.addEventListener).mockClear();
-});
+beforeEach(resetAppState);
 
 describe('the widget snapshot', () => {
   it('is written after launch', async () => {
