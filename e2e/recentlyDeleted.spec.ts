@@ -46,6 +46,7 @@ test('Erase now removes only its own to-do', async ({ page }) => {
 test('Erase all includes the rows that are not loaded', async ({ page }) => {
   await openApp(page, { path: PATH, records: buildDeletedTasks(300) });
 
+  await getButton(page, 'Restore or erase all').tap();
   await getButton(page, 'Erase all').tap();
   await getButton(page.getByRole('dialog', { name: 'Erase 300 to-dos?' }), 'Erase now').tap();
 

@@ -13,7 +13,7 @@ export interface PickedFile {
 
 /** Exchanges files with other apps. */
 export interface FileSharing {
-  /** Opens the share sheet and resolves when it closes. Neither platform reports whether the user saved the file. */
+  /** Opens the share sheet and resolves when it closes. It does not report whether the user saved the file. */
   shareFile(file: OutgoingFile): Promise<void>;
   /** Opens the document picker. Resolves to `null` when the user cancels. */
   pickFile(): Promise<PickedFile | null>;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { BackupSteps } from '@/components/backup/BackupSteps';
-import { Screen, ScreenScrollView } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { settingsStrings } from '@/constants/strings/settings';
 
@@ -9,9 +9,7 @@ export default function BackupScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title={settingsStrings.backup} />
-      <ScreenScrollView>
-        <BackupSteps />
-      </ScreenScrollView>
+      <BackupSteps />
     </Screen>
   );
 }

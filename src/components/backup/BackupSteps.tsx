@@ -2,6 +2,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { ScreenScrollView } from '@/components/ui/Screen';
 import { backupStrings } from '@/constants/strings/backup';
 import { hasChanges } from '@/domain/backup/restorePlan';
 import { type BackupFlow, useBackupFlow } from '@/hooks/useBackup';
@@ -39,16 +40,21 @@ export function BackupSteps(): ReactNode {
     if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement]);
 
-  switch (state.step) {
-    case 'start':
-      return <BackupStart onExport={startExport} onChooseFile={chooseFile} />;
-    case 'working':
-      return <ProgressState progress={state.progress} onCancel={isRestoring ? undefined : returnToStart} />;
-    case 'preview':
-      return <PreviewState preview={state.preview} onConfirm={confirmRestore} onClose={returnToStart} />;
-    case 'restored':
-      return <RestoredState summary={state.summary} />;
-    case 'failed':
-      return <FailureState failure={state.failure} onClose={returnToStart} />;
+  function renderStep(): ReactNode {
+    switch (state.step) {
+      case 'start':
+        return <BackupStart onExport={startExport} onChooseFile={chooseFile} />;
+      case 'working':
+        return <ProgressState progress={state.progress} onCancel={isRestoring ? undefined : returnToStart} />;
+      case 'preview':
+        return <PreviewState preview={state.preview} onConfirm={confirmRestore} onClose={returnToStart} />;
+      case 'restored':
+        return <RestoredState summary={state.summary} />;
+      case 'failed':
+        return <FailureState failure={state.failure} onClose={returnToStart} />;
+    }
   }
+
+  // The key starts each step at the top.
+  return <ScreenScrollView key={state.step}>{renderStep()}</ScreenScrollView>;
 }

@@ -26,7 +26,7 @@ export function EffectList({ summary, stage }: { summary: RestoreSummary; stage:
         const counts = summary[effect];
         return (
           counts && (
-            <View key={effect} accessible testID="restore-effect" style={styles.row}>
+            <View key={effect} accessible style={styles.row}>
               <IconTile icon={icon} tone={tone} />
               <View style={styles.texts}>
                 <Text>{backupStrings.effects[effect][stage]}</Text>

@@ -12,18 +12,21 @@ const DEVICE_CAUSES: BackupFailure['cause'][] = ['exportFailed', 'exportTooLarge
 export function FailureState({ failure, onClose }: { failure: BackupFailure; onClose: () => void }): ReactNode {
   const { cause, recordIndex, retryOperation } = failure;
   const { title, message } = backupStrings.failures[cause];
+  const explanation = recordIndex === undefined ? message : backupStrings.formatInvalidEntry(recordIndex + 1);
   const isDeviceFailure = DEVICE_CAUSES.includes(cause);
   return (
     <EmptyState
       icon={isDeviceFailure ? 'alert-circle-outline' : 'file-alert-outline'}
       tone="danger"
       title={title}
-      message={recordIndex === undefined ? message : backupStrings.formatInvalidEntry(recordIndex + 1)}
+      message={backupStrings.formatFailure(explanation)}
     >
-      <Button
-        label={isDeviceFailure ? commonStrings.retry : backupStrings.chooseAnotherFile}
-        onPress={retryOperation}
-      />
+      {cause !== 'exportTooLarge' && (
+        <Button
+          label={isDeviceFailure ? commonStrings.retry : backupStrings.chooseAnotherFile}
+          onPress={retryOperation}
+        />
+      )}
       <Button label={commonStrings.cancel} variant="surface" onPress={onClose} />
     </EmptyState>
   );

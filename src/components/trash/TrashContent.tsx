@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SearchField } from '@/components/search/SearchField';
@@ -8,24 +8,19 @@ import { ScreenScrollView } from '@/components/ui/Screen';
 import { searchStrings } from '@/constants/strings/search';
 import { trashStrings } from '@/constants/strings/trash';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
-import { useTrashPage } from '@/hooks/useTrash';
-import type { TrashSearch } from '@/services/trash';
+import type { TrashPage, TrashSearch } from '@/services/trash';
 
 import { TrashList } from './TrashList';
 
-const INITIAL_ROW_LIMIT = 50;
+interface Props {
+  page: TrashPage;
+  /** What the controls show. It is ahead of `page.search` while a new page loads. */
+  search: TrashSearch;
+  onSearchChange: (changes: Partial<TrashSearch>) => void;
+  onLoadMore: () => void;
+}
 
-export function TrashContent(): ReactNode {
-  const [search, setSearch] = useState<TrashSearch>({ query: '', categoryFilter: undefined });
-  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
-  const page = useTrashPage(search, rowLimit);
-
-  function changeSearch(changes: Partial<TrashSearch>): void {
-    setSearch((current) => ({ ...current, ...changes }));
-    setRowLimit(INITIAL_ROW_LIMIT);
-  }
-
-  if (!page) return null;
+export function TrashContent({ page, search, onSearchChange, onLoadMore }: Props): ReactNode {
   if (page.totalCount === 0) {
     return (
       <ScreenScrollView>
@@ -38,16 +33,20 @@ export function TrashContent(): ReactNode {
     <>
       <View style={styles.controls}>
         <View style={styles.searchRow}>
-          <SearchField label={trashStrings.search} query={search.query} onChange={(query) => changeSearch({ query })} />
+          <SearchField
+            label={trashStrings.search}
+            query={search.query}
+            onChange={(query) => onSearchChange({ query })}
+          />
         </View>
         <CategoryChips
           categories={page.categories}
           filter={search.categoryFilter}
-          onChange={(categoryFilter) => changeSearch({ categoryFilter })}
+          onChange={(categoryFilter) => onSearchChange({ categoryFilter })}
         />
       </View>
       {page.matchCount > 0 ? (
-        <TrashList page={page} onLoadMore={() => setRowLimit(2 * page.todos.length)} />
+        <TrashList page={page} onLoadMore={onLoadMore} />
       ) : (
         <ScreenScrollView>
           <EmptyState icon="magnify" title={searchStrings.noResultsTitle} message={searchStrings.noResultsMessage} />

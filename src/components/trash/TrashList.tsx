@@ -1,15 +1,12 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { CardRow } from '@/components/ui/Card';
 import { useScrollPadding } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { trashStrings } from '@/constants/strings/trash';
 import { COLOR_BAR_WIDTH, SPACING } from '@/constants/theme';
-import { type TrashSelection, useTrashActions } from '@/hooks/useTrash';
+import { useTrashActions } from '@/hooks/useTrash';
 import type { DeletedTodo, TrashPage } from '@/services/trash';
 
 import { DeletedTodoRow } from './DeletedTodoRow';
@@ -17,11 +14,11 @@ import { EraseSheet } from './EraseSheet';
 
 const SNACKBAR_CLEARANCE = 56;
 
-/** A virtualized list of deleted to-dos. "Restore all" and "Erase all" apply to the matches of its search. */
+/** A virtualized list of deleted to-dos. */
 export function TrashList({ page, onLoadMore }: { page: TrashPage; onLoadMore: () => void }): ReactNode {
   const { todos, matchCount, search } = page;
   const { restoreSelection } = useTrashActions();
-  const [selectionToErase, setSelectionToErase] = useState<TrashSelection | null>(null);
+  const [todoToErase, setTodoToErase] = useState<DeletedTodo | null>(null);
   const scrollPadding = useScrollPadding(SNACKBAR_CLEARANCE);
 
   const listRef = useRef<FlashListRef<DeletedTodo>>(null);
@@ -32,7 +29,7 @@ export function TrashList({ page, onLoadMore }: { page: TrashPage; onLoadMore: (
   function renderItem({ item, index }: ListRenderItemInfo<DeletedTodo>): ReactElement {
     return (
       <CardRow isFirst={index === 0} isLast={index === matchCount - 1} dividerInset={COLOR_BAR_WIDTH + SPACING.md}>
-        <DeletedTodoRow todo={item} onRestore={restoreSelection} onErase={setSelectionToErase} />
+        <DeletedTodoRow todo={item} onRestore={restoreSelection} onErase={setTodoToErase} />
       </CardRow>
     );
   }
@@ -45,25 +42,8 @@ export function TrashList({ page, onLoadMore }: { page: TrashPage; onLoadMore: (
         renderItem={renderItem}
         keyExtractor={(todo) => todo.taskId}
         ListHeaderComponent={
-          <>
-            <ButtonRow>
-              <Button
-                label={trashStrings.eraseAll}
-                variant="danger"
-                shape="pill"
-                onPress={() => setSelectionToErase(page)}
-              />
-              <Button
-                label={trashStrings.restoreAll}
-                variant="tinted"
-                shape="pill"
-                onPress={() => restoreSelection(page)}
-              />
-            </ButtonRow>
-            <SectionHeader title={trashStrings.formatTodoCount(matchCount)} note={trashStrings.retention} />
-          </>
+          <SectionHeader title={trashStrings.formatTodoCount(matchCount)} note={trashStrings.retention} />
         }
-        ListHeaderComponentStyle={styles.header}
         contentContainerStyle={scrollPadding}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
@@ -71,11 +51,7 @@ export function TrashList({ page, onLoadMore }: { page: TrashPage; onLoadMore: (
         onEndReachedThreshold={0.5}
         onEndReached={todos.length < matchCount ? onLoadMore : undefined}
       />
-      {selectionToErase && <EraseSheet selection={selectionToErase} onClose={() => setSelectionToErase(null)} />}
+      {todoToErase && <EraseSheet selection={todoToErase} onClose={() => setTodoToErase(null)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingTop: SPACING.sm },
-});

@@ -31,6 +31,7 @@ describe('Recently deleted', () => {
   it('is empty after Restore all', async () => {
     await renderTrash();
 
+    await pressControl('button', 'Restore or erase all');
     await pressControl('button', 'Restore all');
 
     expect(screen.getByText('2 to-dos restored')).toBeOnTheScreen();
@@ -59,6 +60,7 @@ describe('Recently deleted', () => {
     await renderTrash();
     await pressControl('radio', 'Home');
 
+    await pressControl('button', 'Restore or erase all');
     await pressControl('button', 'Erase all');
     await pressControl('button', 'Erase now');
     await pressControl('radio', 'All');

@@ -53,41 +53,41 @@ export const backupStrings = {
   noChangeTitle: 'Nothing to change',
   noChangeMessage: 'You already have everything in this backup, or a newer version of it.',
   doneTitle: 'Backup restored',
-  doneMessage: 'Your to-dos are ready. Here is what changed.',
+  doneMessage: 'Here is what changed.',
   openToday: 'Go to Today',
 
   failures: {
     empty: {
       title: 'This file is empty',
-      message: 'It may not have finished saving or downloading. Nothing was changed.',
+      message: 'It may not have finished saving or downloading.',
     },
     foreign: {
       title: 'This isn’t a Dayhue backup',
-      message: 'Look for a .json file whose name starts with “dayhue-backup”. Nothing was changed.',
+      message: 'Look for a .json file whose name starts with “dayhue-backup”.',
     },
     truncated: {
       title: 'This backup is incomplete',
-      message: 'The file is cut off or broken. Try copying or downloading it again. Nothing was changed.',
+      message: 'The file is cut off. Try copying or downloading it again.',
     },
     invalid: {
       title: 'This backup is damaged',
-      message: 'Part of it is missing or invalid. Try another copy. Nothing was changed.',
+      message: 'Part of it is missing or invalid. Try another copy.',
     },
     newerVersion: {
       title: 'This backup is from a newer version',
-      message: 'Update Dayhue, then try again. Nothing was changed.',
+      message: 'Update Dayhue, then try again.',
     },
     tooLarge: {
       title: 'This file is too large',
-      message: `Dayhue restores backups of up to ${MAX_BACKUP_MEGABYTES} MB. Nothing was changed.`,
+      message: `Dayhue restores backups of up to ${MAX_BACKUP_MEGABYTES} MB.`,
     },
     readFailed: {
       title: 'Couldn’t open this file',
-      message: 'If it’s in cloud storage, download it first and try again. Nothing was changed.',
+      message: 'If it’s in cloud storage, download it first and try again.',
     },
     restoreFailed: {
       title: 'Couldn’t restore',
-      message: 'Check that this device has free space, then try again. Nothing was changed.',
+      message: 'Check that this device has free space, then try again.',
     },
     exportFailed: {
       title: 'Couldn’t export',
@@ -101,7 +101,8 @@ export const backupStrings = {
 
   formatRecordCounts,
   formatInvalidEntry: (entryNumber: number): string =>
-    `Entry ${entryNumber.toLocaleString('en-US')} has a missing or invalid value. Try another copy. Nothing was changed.`,
+    `Entry ${entryNumber.toLocaleString('en-US')} has a missing or invalid value. Try another copy.`,
+  formatFailure: (message: string): string => `${message} Nothing was changed.`,
   formatBackupDate: (dateAndTime: string): string => `Backup from ${dateAndTime}`,
   formatDateAndTime: (date: string, time: string): string => `${date} at ${time}`,
   formatPercent: (percent: number): string => `${percent}%`,

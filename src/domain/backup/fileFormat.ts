@@ -44,6 +44,12 @@ export function assertFileSize(byteCount: number): void {
   }
 }
 
+function classifySyntaxError(json: string): BackupFileFault {
+  if (!json.includes(`"${BACKUP_FORMAT}"`)) return 'foreign';
+  const hasFooter = /\]\s*\}$/.test(json);
+  return hasFooter ? 'invalid' : 'truncated';
+}
+
 function parseJson(text: string): unknown {
   // trim() also removes a byte-order mark, which JSON.parse rejects.
   const json = text.trim();
@@ -51,7 +57,7 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(json);
   } catch {
-    throw new BackupFileError(json.includes(`"${BACKUP_FORMAT}"`) ? 'truncated' : 'foreign', 'text is not JSON');
+    throw new BackupFileError(classifySyntaxError(json), 'text is not JSON');
   }
 }
 

@@ -52,6 +52,7 @@ describe('readBackup', () => {
     ['a file without its second half', VERSION_1_TEXT.slice(0, VERSION_1_TEXT.length / 2), 'truncated'],
     ['a file without its last brace', VERSION_1_TEXT.trim().slice(0, -1), 'truncated'],
     ['a newer version with another layout', '{"format": "dayhue-backup", "formatVersion": 2}', 'newerVersion'],
+    ['a complete file with a syntax error', VERSION_1_TEXT.replace('null', 'NaN'), 'invalid'],
     ['a file without a version', JSON.stringify({ ...VERSION_1, formatVersion: undefined }), 'invalid'],
     ['a file without records', JSON.stringify({ ...VERSION_1, records: undefined }), 'invalid'],
   ])('names the fault of %s', async (_description, text, fault) => {
