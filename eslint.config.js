@@ -40,11 +40,13 @@ module.exports = defineConfig([
   globalIgnores(['server', 'android', 'ios', 'dist', 'dev/dist*', '**/.expo', '.cache', 'src/api/generated']),
   expoConfig,
   {
+    settings: { 'import/internal-regex': '^@(dev)?/' },
     rules: {
       'import/order': [
         'error',
         {
-          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+alphabetize: { order: 'asc', caseInsensitive: true },
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
         },
       ],

@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium, PHONE_OPTIONS } from './e2e/support/browser';
+import { relayServers } from './e2e/support/relay';
 
 const EXPORT_PORT = 8082;
 
@@ -30,5 +31,5 @@ export default defineConfig({
     { name: 'e2e', testIgnore: 'screenshots/**' },
     { name: 'screenshots', testMatch: 'screenshots/*.spec.ts' },
   ],
-  webServer: previewUrl ? [] : [exportServer],
+  webServer: previewUrl ? relayServers : [...relayServers, exportServer],
 });

@@ -6,11 +6,33 @@ const STYLES = `
   /* A multi-line input grows with its text on a phone. */
   textarea { field-sizing: content; }
   input:focus, textarea:focus { outline: none; }
+  /* A switch has the size of the iOS control, and its thumb stays white when it is on. */
+  div:has(> input[role='switch']) { width: 51px !important; height: 31px !important; }
+  div:has(> input[role='switch']) > div:first-child { height: 100% !important; border-radius: 16px !important; }
+  div:has(+ input[role='switch']) {
+    top: 2px; left: 2px !important; width: 27px !important; height: 27px !important;
+    margin: 0 !important; background: #fff !important;
+  }
+  div:has(+ input[role='switch']:checked) { left: 22px !important; }
 `;
+
+const MAX_TAP_DISTANCE = 10;
+
+/** On a phone a drag cancels the press under it. A browser sends a click after a drag with the mouse. */
+function cancelClickAfterDrag(): void {
+  let start = { x: 0, y: 0 };
+  addEventListener('pointerdown', ({ x, y }) => (start = { x, y }), true);
+  const cancelClick = (event: MouseEvent): void => {
+    const isFromPointer = event.detail > 0;
+    if (isFromPointer && Math.hypot(event.x - start.x, event.y - start.y) > MAX_TAP_DISTANCE) event.stopPropagation();
+  };
+  addEventListener('click', cancelClick, true);
+}
 
 /** Gives react-native-web the parts of React Native that the app and its libraries use and that it lacks. */
 export function installBrowserShims(): void {
   document.head.append(Object.assign(document.createElement('style'), { textContent: STYLES }));
   Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
+  cancelClickAfterDrag();
   Object.assign(Appearance, { setColorScheme: () => undefined });
 }

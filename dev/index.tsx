@@ -1,31 +1,6 @@
 import '@expo/metro-runtime';
+import './launchParameters';
 
-import { AppRoot } from '@/AppRoot';
-import { registerRootComponent } from 'expo';
-
-
-import { installBrowserShims } from './browserShims';
-import { takeLaunchParameter } from './launchParameters';
-import { DevPanel } from './panel/DevPanel';
-import { previewAdapters } from './previewAdapters';
-import { previewApi } from './previewApi';
-import { applyRegionalParameters } from './standIns/regionalSettings';
-
-async function startPreview(): Promise<void> {
-  installBrowserShims();
-  applyRegionalParameters();
-  const hasPanel = takeLaunchParameter('panel') !== 'off';
-  const now = takeLaunchParameter('now');
-  if (now) previewApi.setClock(now);
-  if (takeLaunchParameter('data') === 'sample') await previewApi.loadSampleData();
-
-  globalThis.dayhuePreview = previewApi;
-  registerRootComponent(() => (
-    <>
-      <AppRoot adapters={previewAdapters} />
-      {hasPanel && <DevPanel />}
-    </>
-  ));
-}
+import { startPreview } from './startPreview';
 
 void startPreview();

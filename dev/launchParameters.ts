@@ -1,9 +1,13 @@
-const parameters = new URLSearchParams(window.location.search);
+const PARAMETER_NAMES = ['account','clock','cloud','data','fault','now','panel','relay','weekStart'] as const;
 
-/** Returns a query parameter of the preview's first URL, and removes it so that a reload does not apply it again. */
-export function takeLaunchParameter(name: string): string | null {
-  const url = new URL(window.location.href);
-  url.searchParams.delete(name);
-  window.history.replaceState(window.history.state, '', url);
+const launchUrl = new URL(window.location.href);
+const parameters = new URLSearchParams(launchUrl.search);
+
+// The router reads the URL when it is imported. Removing the parameters before that keeps a reload from applying them again.
+for (const name of PARAMETER_NAMES) launchUrl.searchParams.delete(name);
+window.history.replaceState(window.history.state, '', launchUrl);
+
+/** Returns a query parameter of the preview's first URL. */
+export function takeLaunchParameter(name: (typeof PARAMETER_NAMES)[number]): string | null {
   return parameters.get(name);
 }

@@ -32,10 +32,13 @@ export const previewApi = {
   /** Empties every table and every stand-in, then reloads as a fresh install. */
   async resetApp(): Promise<void> {
     const { database } = await openServiceContext(previewAdapters);
-    await database.runWrite(async (sql) => {
+    const deletion = database.runWrite(async (sql) => {
       const tables = await sql.queryRows<{ name: string }>(`SELECT name FROM sqlite_schema WHERE type = 'table'`);
       await sql.executeScript(tables.map(({ name }) => `DELETE FROM ${name}`).join(';'));
     });
+    // Blocks the database queue until the page unloads, so that a pull in progress stores nothing.
+    void database.runRead(() => new Promise(() => undefined));
+    await deletion;
     localStorage.clear();
     window.location.assign('/');
   },

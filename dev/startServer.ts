@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { PassThrough } from 'node:stream';
 
 import concurrently from 'concurrently';
 import which from 'which';
@@ -17,12 +18,17 @@ function prepareServer(): string | null {
   return stderr.trim().split('\n').at(-1) ?? '';
 }
 
-const problem = prepareServer();
-if (problem === null) {
+function runRelayAndWorker(): void {
+  const outputStream = new PassThrough();
+  outputStream.pipe(process.stdout);
+  // The terminal and each parent process all pass Ctrl-C on, and Python answers a repeated SIGINT with a traceback.
+  process.once('SIGINT', () => outputStream.unpipe());
   const commands = ['relay', 'worker'].map((name) => `${RUN_MODULE} dev.${name}`);
-  concurrently(commands, { raw: true, killOthersOn: ['success', 'failure'] }).result.catch(() => {
+  concurrently(commands, { outputStream, prefix: 'none', killOthersOn: ['success', 'failure'] }).result.catch(() => {
     process.exitCode = 1;
   });
-} else {
-  console.log(`The app runs without sync. ${problem}`);
 }
+
+const problem = prepareServer();
+if (problem === null) runRelayAndWorker();
+else console.log(`The app runs without sync. ${problem}`);

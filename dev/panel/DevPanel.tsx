@@ -1,4 +1,3 @@
-
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -9,6 +8,10 @@ import { Pressable, ScrollView, StyleSheet, useColorScheme, View } from 'react-n
 
 import { ClockSection } from './ClockSection';
 import { DataSection } from './DataSection';
+import { PhotosSection } from './PhotosSection';
+import { RemindersSection } from './RemindersSection';
+import { SyncSection } from './SyncSection';
+import { WidgetSection } from './WidgetSection';
 
 /** Controls the stand-ins. A tab at the edge of the preview opens it. */
 export function DevPanel(): ReactNode {
@@ -30,6 +33,10 @@ export function DevPanel(): ReactNode {
         </View>
         <DataSection />
         <ClockSection />
+        <SyncSection />
+        <WidgetSection />
+        <PhotosSection />
+        <RemindersSection />
       </ScrollView>
     </ColorsContext>
   );

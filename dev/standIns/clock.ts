@@ -6,7 +6,7 @@ import { persist } from 'zustand/middleware';
 const useClockOffset = create(persist(() => ({ offsetMs: 0 }), { name: 'dayhue.clock' }));
 
 /** Runs at the real speed, from a time that the dev panel or `?now=` sets. */
-export const previewClock: Clock = { getNow: () => new Date(Date.now() + useClockOffset.getState().offsetMs) };
+export const previewClock: Clock = { getNow: () => new Date(Date.now() + useClockOffset.getState().offsetMs), adoptTimeZone: () => undefined };
 
 export function setPreviewClock(now: Date): void {
   useClockOffset.setState({ offsetMs: now.getTime() - Date.now() });

@@ -4,6 +4,8 @@ export const DEFAULT_PREFERENCES: Preferences = {
   weekStart: null,
   appearance: 'system',
   areRemindersEnabled: true,
+  wallpaperBackground: 'dusk',
+  wallpaperPhotoUri: null,
   wallpaperPosition: 'middle',
   wallpaperDimPercent: 25,
 };

@@ -13,7 +13,7 @@ export interface TaskSearch {
   today: IsoDate;
 }
 
-interface Condition {
+export interface Condition {
   text: string;
   parameters: SqlValue[];
 }
@@ -57,9 +57,10 @@ function buildTermCondition(term: string): Condition {
   };
 }
 
-function buildSearchCondition(section: TodoSection, { terms, categoryFilter, today }: TaskSearch): Condition {
+/** Adds the category and the search terms to `base`. */
+export function narrowCondition(base: Condition, { terms, categoryFilter }: Omit<TaskSearch, 'today'>): Condition {
   const conditions = [
-    buildSectionCondition(section, today),
+    base,
     ...(categoryFilter ? [buildCategoryCondition(categoryFilter)] : []),
     ...terms.map(buildTermCondition),
   ];
@@ -75,7 +76,7 @@ export function listMatchingTasks(
   search: TaskSearch,
   limit: number,
 ): Promise<Task[]> {
-  const { text, parameters } = buildSearchCondition(section, search);
+  const { text, parameters } = narrowCondition(buildSectionCondition(section, search.today), search);
   const clauses = `WHERE ${text} ORDER BY ${SECTION_ORDERS[section]}, id LIMIT ?`;
   return selectRecords(sql, 'task', clauses, [...parameters, limit]);
 }
@@ -85,7 +86,7 @@ export async function countMatchingTasks(
   section: TodoSection,
   search: TaskSearch,
 ): Promise<number> {
-  const { text, parameters } = buildSearchCondition(section, search);
+  const { text, parameters } = narrowCondition(buildSectionCondition(section, search.today), search);
   const [row] = await sql.queryRows<{ count: number }>(`SELECT count(*) AS count FROM task WHERE ${text}`, parameters);
   return row?.count ?? 0;
 }

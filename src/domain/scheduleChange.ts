@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { xor } from 'es-toolkit/array';
 
 import { MAX_PREVIOUS_SCHEDULES } from '@/constants/limits';
 import type { IsoDate } from '@/types/dates';
@@ -29,24 +29,17 @@ function archiveSchedule(task: Scheduled, current: PreviousSchedule, clock: Sche
   return [...task.previousSchedules, { ...current, endDate }];
 }
 
-/** Returns `previousSchedules` after `request`. Moving the start of an unchanged pattern earlier archives nothing. */
-function getPreviousSchedules(task: Scheduled, request: ScheduleRequest, clock: ScheduleClock): PreviousSchedule[] {
-  const current = getCurrentSchedule(task);
-  if (!current) return task.previousSchedules;
-  const isSamePattern = request.recurrence === task.recurrence && isEqual(request.weekdays, task.weekdays);
-  const isExtension = isSamePattern && (request.dueDate ?? clock.today) <= current.startDate;
-  return isExtension && !task.repeatEndDate ? task.previousSchedules : archiveSchedule(task, current, clock);
-}
-
 /** Applies new weekdays, a new start date, a pause, a restart, or a change of `recurrence`, and keeps the history. */
-export function changeSchedule<T extends Scheduled>(
-  task: T,
-  changes: Partial<ScheduleRequest>,
-  clock: ScheduleClock,
-): T {
+export function changeSchedule<T extends Scheduled>(task: T, changes: Partial<ScheduleRequest>, clock: ScheduleClock): T {
   const { recurrence, dueDate, weekdays: selectedWeekdays } = { ...task, ...changes };
-  const weekdays = recurrence === 'weekly' ? [...selectedWeekdays].sort() : [];
-  const previousSchedules = getPreviousSchedules(task, { recurrence, weekdays, dueDate }, clock);
+  const weekdays = recurrence === 'weekly' ? selectedWeekdays : [];
+  const continuesPattern = recurrence === task.recurrence && xor(weekdays, task.weekdays).length === 0 && !task.repeatEndDate;
+  if (continuesPattern && dueDate === task.dueDate) return task;
+
+  // Moving the start of the same pattern earlier only extends the schedule, so there is nothing to archive.
+  const current = getCurrentSchedule(task);
+  const isReplaced = current && !(continuesPattern && (dueDate ?? clock.today) <= current.startDate);
+  const previousSchedules = isReplaced ? archiveSchedule(task, current, clock) : task.previousSchedules;
   const changedTask = { ...task, recurrence, weekdays, dueDate, previousSchedules, repeatEndDate: null };
   if (recurrence === 'none') return changedTask;
 
@@ -55,7 +48,7 @@ export function changeSchedule<T extends Scheduled>(
   const requestedStart = isDatePicked ? dueDate : getLaterDate(dueDate ?? clock.today, clock.today);
   const previous = previousSchedules.at(-1);
   const startDate = previous ? getLaterDate(requestedStart, addDays(previous.endDate, 1)) : requestedStart;
-  return isEqual(changedTask, task) ? task : { ...changedTask, dueDate: startDate };
+  return { ...changedTask, dueDate: startDate };
 }
 
 /** Ends the repeat and keeps its history. A repeat without any history becomes a non-repeating task. */

@@ -6,7 +6,7 @@ import type { IsoDate } from '@/types/dates';
 import type { CategoryLabel } from '@/types/todos';
 
 /** NUL and unpaired surrogates, which arrive through pasted text and which SQLite and UTF-8 cannot hold. */
-const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+export const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
 
 function createTextSchema(maxLength: number): z.ZodString {
   return z

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useSegments } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
 
 import { refreshDeviceState } from '@/store/deviceState';
 
@@ -10,11 +11,20 @@ const MS_PER_MINUTE = 60_000;
 /** Refreshes `today` on foreground and at each full minute, which covers midnight and a change of time zone. */
 export function useDayChange(): void {
   const adapters = useAdapters();
-  useOnForeground(() => refreshDeviceState(adapters));
+  const isOnTab = useSegments()[0] === '(tabs)';
+
+  function refreshToday(): void {
+    // The tabs hold no unsaved input that a restart would lose.
+    if (isOnTab) adapters.clock.adoptTimeZone();
+    refreshDeviceState(adapters);
+  }
+
+  useOnForeground(refreshToday);
+  const refreshOnTimer = useEffectEvent(refreshToday);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     const refreshEachMinute = (): void => {
-      refreshDeviceState(adapters);
+      refreshOnTimer();
       timer = setTimeout(refreshEachMinute, MS_PER_MINUTE - (adapters.clock.getNow().getTime() % MS_PER_MINUTE));
     };
     refreshEachMinute();

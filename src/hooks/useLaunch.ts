@@ -10,6 +10,7 @@ import type { Adapters } from '@/adapters/types';
 import { commonStrings } from '@/constants/strings/common';
 import { NewerDatabaseError, openServiceContext, type ServiceContext } from '@/services/context';
 import { loadPreferences } from '@/services/preferences';
+import { applyWidgetIntents } from '@/services/widget/refreshWidget';
 import { refreshDeviceState, useDeviceState } from '@/store/deviceState';
 import { usePreferences } from '@/store/preferences';
 import { showSnackbar } from '@/store/snackbar';
@@ -26,6 +27,7 @@ async function loadData(adapters: Adapters): Promise<LaunchState> {
   refreshDeviceState(adapters);
   const context = await openServiceContext(adapters);
   usePreferences.setState(await loadPreferences(context));
+  await applyWidgetIntents(context);
   const queryClient = new QueryClient({
     queryCache: new QueryCache({ onError: () => showSnackbar({ text: commonStrings.readFailed }) }),
   });

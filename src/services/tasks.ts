@@ -1,6 +1,7 @@
 import { findRecords } from '@/db/recordRepository';
 import { listSubtasks } from '@/db/subtaskRepository';
 import { findTask, listOverdueTasks } from '@/db/taskRepository';
+import { carryOverCompletion } from '@/domain/completion';
 import { changeSchedule, endSchedule, type ScheduleClock } from '@/domain/scheduleChange';
 import {
   applySubtaskEdits,
@@ -55,9 +56,10 @@ export function saveTask(context: ServiceContext, taskId: string, form: TaskEdit
       submitted: taskFormSchema.parse(form.submitted),
     };
     const clock = await readScheduleClock(writer, storedTask);
-    const task = applyTaskEdit(storedTask ?? buildEmptyTask(taskId, writer.now), edit, clock);
+    const baseTask = storedTask ?? buildEmptyTask(taskId, writer.now);
+    const task = applyTaskEdit(baseTask, edit, clock);
     const subtasks = applySubtaskEdits(taskId, await listSubtasks(writer.sql, taskId), edit);
-    await writer.saveRecords([{ ...task, deleted: false }, ...subtasks]);
+    await writer.saveRecords([{ ...task, deleted: false }, ...subtasks, ...carryOverCompletion(baseTask, task)]);
   });
 }
 

@@ -28,6 +28,7 @@ export function DayList({ date, header }: { date: IsoDate; header?: ReactElement
   const day = useSettledRows(useAgendaDay(date));
   return (
     <TodoList
+      testID="day-list"
       sections={day ? [toSection(day, today)] : []}
       ListHeaderComponent={header}
       ListFooterComponent={day?.todos.length === 0 ? EmptyDayNotice : null}

@@ -4,8 +4,9 @@ import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 
 import { Button } from '@/components/ui/Button';
-import { CardList, CardRow } from '@/components/ui/Card';
+import { CardList } from '@/components/ui/Card';
 import { ColorDot } from '@/components/ui/ColorDot';
+import { DRAGGABLE_LIST_PROPS, DraggableCardRow } from '@/components/ui/DraggableCardRow';
 import { DragHandle } from '@/components/ui/DragHandle';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useScrollPadding } from '@/components/ui/Screen';
@@ -60,11 +61,12 @@ export function CategoryList({ categories, onEdit, onCreate }: Props): ReactNode
     <ReorderableList
       data={rows}
       keyExtractor={(row) => String(row.id)}
+      {...DRAGGABLE_LIST_PROPS}
       panGesture={panGesture}
       onReorder={({ from, to }) => void moveRow(from, to)}
       contentContainerStyle={useScrollPadding()}
       renderItem={({ item, index }) => (
-        <CardRow isFirst={index === 0} isLast={index === rows.length - 1}>
+        <DraggableCardRow isFirst={index === 0} isLast={index === rows.length - 1}>
           <View style={styles.row}>
             <Touchable
               label={`${item.name}, ${categoryStrings.formatOpenCount(item.openCount)}`}
@@ -80,7 +82,7 @@ export function CategoryList({ categories, onEdit, onCreate }: Props): ReactNode
               onMove={(from, to) => void moveRow(from, to)}
             />
           </View>
-        </CardRow>
+        </DraggableCardRow>
       )}
       ListFooterComponent={
         <View style={[styles.footer, rows.length > 0 && styles.separatedFooter]}>

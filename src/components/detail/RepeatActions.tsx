@@ -45,10 +45,12 @@ function PauseSheet({ taskId, onClose }: { taskId: string; onClose: () => void }
 export function RepeatActions({ todo: { taskId, occurrenceDate, status, repeatState } }: { todo: Todo }): ReactNode {
   const { setSkipped, stopRepeat } = useTodoActions();
   const [isPausing, setIsPausing] = useState(false);
+  const today = useToday();
   if (!occurrenceDate) return null;
+  const isAfterPause = repeatState === 'paused' && occurrenceDate > today;
   return (
     <View style={styles.actions}>
-      {status === 'open' && (
+      {status === 'open' && !isAfterPause && (
         <Button
           label={detailStrings.skipOccurrence}
           icon="skip-next-outline"

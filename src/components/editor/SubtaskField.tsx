@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { CardRow } from '@/components/ui/Card';
+import { DraggableCardRow } from '@/components/ui/DraggableCardRow';
 import { DragHandle, type ReorderProps } from '@/components/ui/DragHandle';
 import { FieldMessage } from '@/components/ui/FieldMessage';
 import { IconButton } from '@/components/ui/IconButton';
@@ -16,15 +16,17 @@ import { useEditorForm } from './useEditorForm';
 interface Props extends ReorderProps {
   hasInitialFocus: boolean;
   onSubmit: () => void;
+  /** Receives the lines after the first of a pasted list. */
+  onExtraLines: (titles: string[]) => void;
   onRemove: () => void;
 }
 
-export function SubtaskField({ hasInitialFocus, onSubmit, onRemove, ...reorder }: Props): ReactNode {
+export function SubtaskField({ hasInitialFocus, onSubmit, onExtraLines, onRemove, ...reorder }: Props): ReactNode {
   const { control } = useEditorForm();
   const { index } = reorder;
   const label = editorStrings.formatSubtask(index + 1);
   return (
-    <CardRow isFirst={index === 0} isLast={false}>
+    <DraggableCardRow isFirst={index === 0} isLast={false}>
       <View style={styles.row}>
         <DragHandle name={label} {...reorder} />
         <Controller
@@ -37,11 +39,18 @@ export function SubtaskField({ hasInitialFocus, onSubmit, onRemove, ...reorder }
                 label={label}
                 placeholder={editorStrings.subtask}
                 value={field.value}
-                onChangeText={field.onChange}
+                onChangeText={(text) => {
+                  const [firstLine, ...extraLines] = text.split(/[\r\n]+/);
+                  field.onChange(firstLine);
+                  if (extraLines.length > 0) onExtraLines(extraLines);
+                }}
+                multiline
+                scrollEnabled={false}
                 autoFocus={hasInitialFocus}
                 returnKeyType="next"
                 submitBehavior="submit"
                 onSubmitEditing={onSubmit}
+ style={styles.input}
               />
               <FieldMessage error={fieldState.error?.message} text={field.value} maxLength={MAX_TITLE_LENGTH} />
             </View>
@@ -54,11 +63,12 @@ export function SubtaskField({ hasInitialFocus, onSubmit, onRemove, ...reorder }
           onPress={onRemove}
         />
       </View>
-    </CardRow>
+    </DraggableCardRow>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
   field: { flex: 1 },
+  input: { paddingTop: SPACING.md, paddingBottom: SPACING.md },
 });

@@ -6,6 +6,7 @@ import ReorderableList from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardRow } from '@/components/ui/Card';
+import { DRAGGABLE_LIST_PROPS } from '@/components/ui/DraggableCardRow';
 import { Icon } from '@/components/ui/Icon';
 import { useScrollPadding } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -22,19 +23,19 @@ import { useEditorForm } from './useEditorForm';
 export function SubtaskFieldList({ children }: { children: ReactNode }): ReactNode {
   const { control, getValues } = useEditorForm();
   const { fields, insert, move, remove } = useFieldArray({ control, name: 'subtasks', keyName: 'fieldKey' });
-  const [addedId, setAddedId] = useState<string | null>(null);
+  const [addedId, setAddedId] = useState<string>();
   const insets = useSafeAreaInsets();
   const scrollPadding = useScrollPadding();
 
-  function addSubtask(index: number): void {
-    const id = createId();
-    setAddedId(id);
-    insert(index, { id, title: '' }, { shouldFocus: false });
+  function insertSubtasks(index: number, titles = ['']): void {
+    const subtasks = titles.map((title) => ({ id: createId(), title }));
+    setAddedId(subtasks.at(-1)?.id);
+    insert(index, subtasks, { shouldFocus: false });
   }
 
   function submitSubtask(index: number): void {
     if (getValues(`subtasks.${index}.title`).trim() === '') Keyboard.dismiss();
-    else addSubtask(index + 1);
+    else insertSubtasks(index + 1);
   }
 
   return (
@@ -49,6 +50,7 @@ export function SubtaskFieldList({ children }: { children: ReactNode }): ReactNo
         data={fields}
         keyExtractor={(field) => field.id}
         onReorder={({ from, to }) => move(from, to)}
+        {...DRAGGABLE_LIST_PROPS}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
@@ -60,6 +62,7 @@ export function SubtaskFieldList({ children }: { children: ReactNode }): ReactNo
             hasInitialFocus={item.id === addedId}
             onMove={move}
             onSubmit={() => submitSubtask(index)}
+            onExtraLines={(titles) => insertSubtasks(index + 1, titles)}
             onRemove={() => remove(index)}
           />
         )}
@@ -71,7 +74,7 @@ export function SubtaskFieldList({ children }: { children: ReactNode }): ReactNo
         }
         ListFooterComponent={
           <CardRow isFirst={fields.length === 0} isLast>
-            <Touchable label={editorStrings.addSubtask} onPress={() => addSubtask(fields.length)} style={styles.add}>
+            <Touchable label={editorStrings.addSubtask} onPress={() => insertSubtasks(fields.length)} style={styles.add}>
               <Icon name="plus" color="primary" />
               <Text variant="control" color="primary">
                 {editorStrings.addSubtask}

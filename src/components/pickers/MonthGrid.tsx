@@ -62,7 +62,7 @@ export function MonthGrid({ month, renderDay, onPage, fillsHeight }: Props): Rea
           </Text>
         ))}
       </View>
-      <GestureDetector gesture={swipeGesture}>
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <Animated.View testID="month-grid" style={[fillsHeight && styles.fill, swipeStyle]}>
           {/* Keyed by index, so that a month change updates the cells instead of remounting them. */}
           {weeks.map((dates, weekIndex) => (

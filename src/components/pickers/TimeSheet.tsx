@@ -27,7 +27,7 @@ interface Props {
 }
 
 const DEFAULT_TIME = '09:00';
-const PRESET_TIMES = [DEFAULT_TIME, '12:00', '15:00', '18:00', '20:00'];
+const PRESET_TIMES = [DEFAULT_TIME, '12:00', '15:00', '18:00'];
 
 export function TimeSheet({ value, onChange, onClose }: Props): ReactNode {
   const uses24HourClock = use24HourClock();

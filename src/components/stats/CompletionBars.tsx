@@ -15,11 +15,14 @@ const CHART_HEIGHT = 52;
 const MIN_BAR_HEIGHT = 2;
 /** With more bars than this, only the first and the last have a label. */
 const MAX_LABELED_BARS = 7;
+/** With more bars than this, a label has room for one letter. */
+const MAX_NAMED_BARS = 5;
 const DATE_TEMPLATES: Record<ChartUnit, string> = { day: 'MMM D', month: 'MMM YYYY', year: 'YYYY' };
 
-function formatBarLabel(date: IsoDate, unit: ChartUnit): string {
+function formatBarLabel(date: IsoDate, unit: ChartUnit, barCount: number): string {
   if (unit === 'year') return formatDate(date, '’YY');
-  return formatDate(date, unit === 'day' ? 'ddd' : 'MMM').charAt(0);
+  const name = formatDate(date, unit === 'day' ? 'ddd' : 'MMM');
+  return barCount > MAX_NAMED_BARS ? name.charAt(0) : name;
 }
 
 /** Completions over time. */
@@ -33,7 +36,7 @@ export function CompletionBars({ unit, bars }: CompletionChart): ReactNode {
   const dateLabels = bars.map((bar) => formatDate(bar.startDate, DATE_TEMPLATES[unit]));
   const axisLabels = isDense
     ? [dateLabels[0], dateLabels.at(-1)]
-    : bars.map((bar) => formatBarLabel(bar.startDate, unit));
+    : bars.map((bar) => formatBarLabel(bar.startDate, unit, bars.length));
   const spokenValues = bars.map((bar, index) => `${dateLabels[index]}: ${bar.doneCount}`);
 
   return (

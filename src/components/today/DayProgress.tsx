@@ -7,15 +7,17 @@ import { todayStrings } from '@/constants/strings/today';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { applyAlpha } from '@/domain/colors';
 import { countOpenTodos, type TodoGroup } from '@/domain/todos';
+import { useColorFill } from '@/hooks/useColorFill';
 
 const MAX_TODO_SEGMENTS = 12;
 
 function Segment({ category, todos }: TodoGroup): ReactNode {
+  const fillStyle = useColorFill(category.colorHex);
   const donePercent = 100 - (100 * countOpenTodos(todos)) / todos.length;
   return (
     <View
       testID="progress-segment"
-      style={[styles.segment, { flex: todos.length, backgroundColor: applyAlpha(category.colorHex, 0.22) }]}
+      style={[styles.segment, fillStyle, { flex: todos.length, backgroundColor: applyAlpha(category.colorHex, 0.22) }]}
     >
       <View style={[styles.fill, { width: `${donePercent}%`, backgroundColor: category.colorHex }]} />
     </View>

@@ -5,6 +5,7 @@ import { openEditor } from '@/components/editor/editorRoute';
 import { AddButton } from '@/components/todo/AddButton';
 import { CategoryChips } from '@/components/todo/CategoryChips';
 import { TodoList, type TodoListSection } from '@/components/todo/TodoList';
+import { useSyncRefreshControl } from '@/components/todo/useSyncRefreshControl';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -38,6 +39,7 @@ function AllDoneNotice(): ReactNode {
 
 export function TodayContent({ agenda }: { agenda: TodayAgenda }): ReactNode {
   const today = useToday();
+  const refreshControl = useSyncRefreshControl();
   const groups = useSettledRows(agenda.groups);
   const [selection, setSelection] = useState<CategoryFilter>();
   // The selected category may have been deleted since.
@@ -63,7 +65,7 @@ export function TodayContent({ agenda }: { agenda: TodayAgenda }): ReactNode {
           ListFooterComponent={<BacklogLinks agenda={agenda} />}
         />
       ) : (
-        <ScreenScrollView>
+        <ScreenScrollView refreshControl={refreshControl}>
           {category && categoryFilter ? (
             <EmptyState
               icon="filter-variant"

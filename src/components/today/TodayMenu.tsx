@@ -33,6 +33,7 @@ export function TodayMenu({ overdueCount }: { overdueCount: number }): ReactNode
                 moveOverdueToToday(overdueCount),
               )}
             {renderCommand('format-list-bulleted', todayStrings.allTodos, () => router.navigate('/search'))}
+            {renderCommand('image-outline', todayStrings.makeWallpaper, () => router.navigate('/wallpaper'))}
             {renderCommand('label-outline', todayStrings.editCategories, () => router.navigate('/categories'))}
           </View>
         </Sheet>

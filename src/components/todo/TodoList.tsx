@@ -5,9 +5,11 @@ import { CardRow } from '@/components/ui/Card';
 import { useScrollPadding } from '@/components/ui/Screen';
 import { SectionHeader, type SectionHeaderProps } from '@/components/ui/SectionHeader';
 import { ADD_BUTTON_SIZE } from '@/constants/theme';
+import { closeSwipedRow } from '@/store/swipedRow';
 import type { Todo } from '@/types/todos';
 
 import { TodoRow } from './TodoRow';
+import { useSyncRefreshControl } from './useSyncRefreshControl';
 
 export interface TodoListSection {
   key: string;
@@ -19,7 +21,7 @@ type ListItem =
   | { type: 'header'; key: string; header: SectionHeaderProps }
   | { type: 'todo'; key: string; todo: Todo; isFirst: boolean; isLast: boolean };
 
-type ForwardedProps = 'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached' | 'refreshControl';
+type ForwardedProps = 'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached' | 'testID';
 
 interface Props extends Pick<FlashListProps<ListItem>, ForwardedProps> {
   sections: TodoListSection[];
@@ -71,6 +73,8 @@ export function TodoList({ sections, showsDates = false, scrollResetKey, ...list
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      refreshControl={useSyncRefreshControl()}
+      onScrollBeginDrag={closeSwipedRow}
       onEndReachedThreshold={0.5}
       {...listProps}
     />

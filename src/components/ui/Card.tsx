@@ -13,7 +13,7 @@ export function Card({ children, style }: { children: ReactNode; style?: StylePr
   return <View style={[styles.card, { backgroundColor: colors.surface }, style]}>{children}</View>;
 }
 
-interface CardRowProps {
+export interface CardRowProps {
   isFirst: boolean;
   isLast: boolean;
   dividerInset?: number;

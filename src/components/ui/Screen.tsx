@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_MAX_WIDTH, SCREEN_MARGIN, SPACING } from '@/constants/theme';
@@ -29,9 +29,16 @@ export function useScrollPadding(bottomClearance = 0): ViewStyle {
   return { paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SPACING.xxl + bottomClearance };
 }
 
-export function ScreenScrollView({ children }: { children: ReactNode }): ReactNode {
+export function ScreenScrollView({
+  children,
+  refreshControl,
+}: Pick<ScrollViewProps, 'children' | 'refreshControl'>): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.scrollContent, useScrollPadding()]}>
+    <ScrollView
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.scrollContent, useScrollPadding()]}
+    >
       {children}
     </ScrollView>
   );

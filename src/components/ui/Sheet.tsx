@@ -5,6 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -55,6 +56,12 @@ export function Sheet({ title, message, titleAction, onClose, children }: Props)
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
+
+  // A widget or a reminder can open another screen while the sheet is open.
+  const isScreenFocused = useIsFocused();
+  useEffect(() => {
+    if (!isScreenFocused) onClose();
+  }, [isScreenFocused, onClose]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

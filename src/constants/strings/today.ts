@@ -13,7 +13,7 @@ export const todayStrings = {
   allDoneTitle: 'All done for today',
   allDoneMessage: 'Enjoy the rest of your day.',
   groupDone: 'Done',
-  noMatchesMessage: 'Add a to-do to this category, or look at the others.',
+  noMatchesMessage: 'Tap + to add a to-do to this category.',
   showAll: 'Show all',
   formatNoMatches: (category: string): string => `Nothing in ${category} today`,
   formatRemaining: (count: number): string => `${count} left`,

@@ -1,0 +1,30 @@
+import { registerRootComponent } from 'expo';
+
+import { AppRoot } from '@/AppRoot';
+import { registerBackgroundHandlers } from '@/services/background';
+
+
+import { installBrowserShims } from './browserShims';
+import { takeLaunchParameter } from './launchParameters';
+import { DevPanel } from './panel/DevPanel';
+import { previewAdapters } from './previewAdapters';
+import { previewApi } from './previewApi';
+import { applyRegionalParameters } from './standIns/regionalSettings';
+
+export async function startPreview(): Promise<void> {
+  installBrowserShims();
+  applyRegionalParameters();
+  const hasPanel = takeLaunchParameter('panel') !== 'off';
+  const now = takeLaunchParameter('now');
+  if (now) previewApi.setClock(now);
+  if (takeLaunchParameter('data') === 'sample') await previewApi.loadSampleData();
+
+  globalThis.dayhuePreview = previewApi;
+  registerBackgroundHandlers(previewAdapters);
+  registerRootComponent(() => (
+    <>
+      <AppRoot adapters={previewAdapters} />
+      {hasPanel && <DevPanel />}
+    </>
+  ));
+}
