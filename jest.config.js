@@ -1,7 +1,7 @@
 const [, ...presetIgnorePatterns] = require('jest-expo/jest-preset').transformIgnorePatterns;
 
-/** Name prefixes of the packages that ship ES modules or JSX. */
-const UNTRANSPILED_PACKAGES = ['@?react-native', '@?expo', '@shopify/flash-list', 'standard-navigation', 'uuid'];
+/** Name prefixes of the packages that ship ES modules, JSX or worklets. */
+const UNTRANSPILED_PACKAGES = ['@?react-native', '@?expo', '@gorhom', '@shopify/flash-list', 'standard-navigation', 'uuid'];
 
 /** Returns a Jest project that runs `testMatch` under the jest-expo preset of `platform`. */
 function createProject(platform, testMatch) {
@@ -13,6 +13,7 @@ function createProject(platform, testMatch) {
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/modules'],
     setupFilesAfterEnv: ['<rootDir>/jest.setup.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`, ...presetIgnorePatterns],
+    testEnvironment: '<rootDir>/dev/testing/timeZoneEnvironment.js',
     testMatch,
   };
 }

@@ -4,6 +4,7 @@ import { AdaptersContext } from '@/hooks/useServices';
 import { usePendingCompletions } from '@/store/pendingCompletions';
 import { hideSnackbar } from '@/store/snackbar';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { createTestDevice, type TestDevice, type TestDeviceOptions } from './testDevice';
 
@@ -15,6 +16,8 @@ export async function advanceTime(durationMs = 100): Promise<void> {
 
 /** Renders the real route tree on `adapters`. */
 export async function renderRoutes(adapters: Adapters, initialUrl = '/'): Promise<void> {
+  AppState.currentState = 'active';
+  jest.mocked(AppState.addEventListener).mockClear();
   hideSnackbar();
   usePendingCompletions.setState({}, true);
   renderRouter('./src/app', {
@@ -42,4 +45,12 @@ export async function pressControl(
 export async function typeText(label: string, text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
+}
+
+/** Emits a change through React Native's Jest mock of `AppState`, without advancing the clock. */
+export async function setAppState(state: AppStateStatus): Promise<void> {
+  AppState.currentState = state;
+  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls.filter(([event]) => event === 'change');
+  await act(async () => subscriptions.forEach(([, listener]) => listener(state)));
+  await advanceTime(0);
 }

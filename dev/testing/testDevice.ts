@@ -1,11 +1,16 @@
-
 import type { Adapters } from '@/adapters/types';
 import { openServiceContext, type ServiceContext } from '@/services/context';
 import type { DataRecord } from '@/types/records';
 import { once } from 'es-toolkit/function';
 
 import { NOW } from './builders';
+import { createMemoryBackgroundTasks } from './memoryBackgroundTasks';
 import { openMemoryDatabase } from './memoryDatabase';
+import { createMemoryFileSharing } from './memoryFileSharing';
+import { createMemoryNotifications } from './memoryNotifications';
+import { createMemoryPhotoLibrary } from './memoryPhotoLibrary';
+import { createMemoryRelayAccess } from './memoryRelayAccess';
+import { createMemoryWidgetContainer } from './memoryWidgetContainer';
 import { storeRecords } from './storeRecords';
 import { type DatabaseFault, injectDatabaseFaults } from '../standIns/faultyDatabase';
 
@@ -28,8 +33,14 @@ export async function createTestDevice({ now = NOW, records, adapters }: TestDev
   let databaseFault: DatabaseFault = null;
   const context = await openServiceContext({
     openDatabase: injectDatabaseFaults(once(openMemoryDatabase), () => databaseFault),
-    clock: { getNow: () => currentTime },
+    clock: { getNow: () => currentTime, adoptTimeZone: () => undefined },
     getRegionalSettings: () => ({ weekStart: 1, uses24HourClock: true }),
+    widgetContainer: createMemoryWidgetContainer(),
+    relay: createMemoryRelayAccess(),
+    photoLibrary: createMemoryPhotoLibrary(),
+    notifications: createMemoryNotifications(),
+    backgroundTasks: createMemoryBackgroundTasks(),
+    fileSharing: createMemoryFileSharing(),
     ...adapters,
   });
   if (records) await storeRecords(context, records);

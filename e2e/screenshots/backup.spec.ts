@@ -6,15 +6,10 @@ import { buildSampleRecords } from '@dev/sampleData/sampleRecords';
 import { buildBackupText } from '@dev/testing/backupFiles';
 import { buildTask, buildTimestamp, TODAY } from '@dev/testing/builders';
 
-import { captureState } from './capture';
+import { captureState, VIEWPORTS } from './capture';
 import { expect, getButton, openApp, setWritesFailing, test } from '../support/app';
 import { chooseBackupFile, exportBackupFile, UNREADABLE_FILES, writeBackupFile } from '../support/backup';
 
-const VIEWPORTS = {
-  phone: { width: 390, height: 844 },
-  small: { width: 320, height: 640 },
-  tablet: { width: 1180, height: 820 },
-};
 
 async function captureWhenShown(page: Page, text: string, name: string) {
   await expect(page.getByText(text)).toBeVisible();

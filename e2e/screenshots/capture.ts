@@ -3,6 +3,13 @@ import type { Page } from '@playwright/test';
 
 import { expect } from '../support/app';
 
+export const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  small: { width: 320, height: 640 },
+  tablet: { width: 1180, height: 820 },
+  'tablet-portrait': { width: 820, height: 1180 },
+};
+
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 /** Rules about the HTML document and keyboard focus, neither of which the phone app has. */
 const BROWSER_ONLY_RULES = ['meta-viewport', 'scrollable-region-focusable', 'aria-hidden-focus'];

@@ -1,12 +1,6 @@
-import { captureState } from './capture';
+import { captureState, VIEWPORTS } from './capture';
 import { getButton, getField, getOption, openApp, openDetail, openNewEditor, openTab, test } from '../support/app';
 
-const VIEWPORTS = {
-  phone: { width: 390, height: 844 },
-  small: { width: 320, height: 640 },
-  tablet: { width: 1180, height: 820 },
-  'tablet-portrait': { width: 820, height: 1180 },
-};
 
 for (const [device, viewport] of Object.entries(VIEWPORTS)) {
   test.describe(device, () => {

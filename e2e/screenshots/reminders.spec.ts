@@ -1,6 +1,6 @@
 import { buildTask } from '@dev/testing/builders';
 
-import { captureState } from './capture';
+import { captureState, VIEWPORTS } from './capture';
 import { expect, openApp, test } from '../support/app';
 import { presetNotifications } from '../support/reminders';
 import { setForeground } from '../support/syncedDevices';
@@ -40,7 +40,6 @@ test('Reminders: failed', async ({ page }) => {
   await captureState(page, 'reminders-failed');
 });
 
-const VIEWPORTS = { small: { width: 320, height: 640 }, tablet: { width: 820, height: 1180 } };
 
 for (const [device, viewport] of Object.entries(VIEWPORTS)) {
   test(`Reminders: ${device}`, async ({ page }) => {

@@ -65,7 +65,7 @@ test.describe('sync confirmation', () => {
 
   test('emptied cloud', async ({ page, memoryServer }) => {
     memoryServer.getAccount(ACCOUNT).emptyCloud();
-    await page.reload();
+    await openSettings(page, { relay: memoryServer.url });
     await captureConfirmation(page, 'cloud-emptied');
   });
 });

@@ -4,18 +4,11 @@ import type { Page } from '@playwright/test';
 
 import { PALETTE } from '@/constants/palette';
 
-import { captureState } from './capture';
+import { captureState, VIEWPORTS } from './capture';
 import { expect, getButton, getOption, openApp, test } from '../support/app';
 import { createLandscapePhoto, createPlainPhoto } from '../support/images';
 import { buildColoredTodos, choosePhoto, getPreview, saveWallpaper, setPhotoLibraryMode } from '../support/wallpaper';
 
-const VIEWPORTS = {
-  phone: { width: 390, height: 844 },
-  small: { width: 320, height: 640 },
-  landscape: { width: 844, height: 390 },
-  tablet: { width: 1180, height: 820 },
-  'tablet-portrait': { width: 820, height: 1180 },
-};
 
 const MANY_TITLES = [
   'Prepare the roadmap review',
@@ -40,7 +33,7 @@ async function exportSavedImage(page: Page, name: string) {
   await copyFile(await saveWallpaper(page), `screenshots/${name}.png`);
 }
 
-for (const [device, viewport] of Object.entries(VIEWPORTS)) {
+for (const [device, viewport] of Object.entries({ ...VIEWPORTS, landscape: { width: 844, height: 390 } })) {
   test.describe(device, () => {
     test.use({ viewport });
 

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildCategory, buildTask, buildTimestamp, TODAY } from '@dev/testing/builders';
 
-import { captureState } from './capture';
+import { captureState, VIEWPORTS } from './capture';
 import { expect, openApp, test } from '../support/app';
 import { getWidget, showWidgets, showWidgetsWithoutApp, WIDGET_PARAMETERS } from '../support/widget';
 
@@ -10,11 +10,6 @@ const LONG_TITLE =
   'Call the plumber about the kitchen tap, ask for a written quote that covers the dishwasher hose and the radiator ' +
   'in the hall, and find out whether they can come on Thursday before the school run starts';
 
-const VIEWPORTS = {
-  phone: { width: 390, height: 844 },
-  small: { width: 320, height: 640 },
-  tablet: { width: 1180, height: 820 },
-};
 
 async function captureWidgets(page: Page, name: string, expectedText: string) {
   await expect(getWidget(page)).toContainText(expectedText);

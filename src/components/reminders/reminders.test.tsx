@@ -1,29 +1,22 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState, type AppStateStatus } from 'react-native';
 
 import { upsertRecords } from '@/db/recordRepository';
 import { RECONCILE_DELAY_MS } from '@/hooks/useReminderReconcile';
 import { reconcileReminders } from '@/services/reminders/reconcileReminders';
 import { buildTask, TODAY } from '@dev/testing/builders';
 import { createReminderDevice } from '@dev/testing/reminderDevice';
-import { advanceTime, pressControl, renderRoutes, typeText } from '@dev/testing/renderApp';
+import { advanceTime, pressControl, renderRoutes, setAppState, typeText } from '@dev/testing/renderApp';
 import { setTimeZone } from '@dev/testing/timeZone';
 
 const task = buildTask({ title: 'Pay rent', dueTime: '15:00' });
 
 async function launchApp(url: string, ...options: Parameters<typeof createReminderDevice>) {
   const device = await createReminderDevice(...options);
-  jest.mocked(AppState.addEventListener).mockClear();
   await renderRoutes(device.adapters, url);
   await advanceTime(RECONCILE_DELAY_MS);
   return device;
 }
 
-async function changeAppState(state: AppStateStatus) {
-  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
-  act(() => subscriptions.filter(([type]) => type === 'change').forEach(([, listener]) => listener(state)));
-  await advanceTime();
-}
 
 async function addTodo({ hasTime = true } = {}) {
   fireEvent.press(screen.getAllByRole('button', { name: 'Add a to-do' })[0]!);
@@ -105,7 +98,7 @@ describe('the Reminders screen', () => {
     expect(screen.getByText('Notifications are blocked')).toBeOnTheScreen();
 
     device.notifications.store.setState({ permission: 'granted' });
-    await changeAppState('active');
+    await setAppState('active');
 
     expect(screen.queryByText('Notifications are blocked')).toBeNull();
   });
@@ -168,7 +161,7 @@ describe('reconcile triggers', () => {
     const device = await launchApp('/', [task]);
 
     await pressControl('checkbox', 'Pay rent');
-    await changeAppState('background');
+    await setAppState('background');
 
     expect(device.getNotificationState().scheduled).toEqual([]);
   });
@@ -177,7 +170,7 @@ describe('reconcile triggers', () => {
     const device = await launchApp('/', [task]);
     device.notifications.store.setState({ scheduled: [] });
 
-    await changeAppState('active');
+    await setAppState('active');
     await advanceTime(RECONCILE_DELAY_MS);
 
     expect(device.getNotificationState().scheduled).toHaveLength(1);

@@ -1,10 +1,9 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
 
 import type { DataRecord } from '@/types/records';
 import { buildCategory, buildTask, buildTimestamp, TODAY } from '@dev/testing/builders';
 import { createMemoryPhotoLibrary } from '@dev/testing/memoryPhotoLibrary';
-import { advanceTime, pressControl, renderApp, renderRoutes } from '@dev/testing/renderApp';
+import { advanceTime, pressControl, renderApp, renderRoutes, setAppState } from '@dev/testing/renderApp';
 
 const HIDDEN = { includeHiddenElements: true };
 
@@ -32,11 +31,6 @@ async function choosePhoto(buttonName = 'Choose photo') {
   await emitPhotoEvent('display');
 }
 
-async function returnToForeground() {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  await act(async () => calls.forEach(([, listener]) => listener('active')));
-  await advanceTime();
-}
 
 function silenceWarning() {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
@@ -205,7 +199,6 @@ describe('Wallpaper saving', () => {
 });
 
 describe('Wallpaper permission denied', () => {
-  beforeEach(() => void jest.mocked(AppState.addEventListener).mockClear());
 
   async function denySave() {
     const { photoLibrary } = await openMaker();
@@ -226,7 +219,7 @@ describe('Wallpaper permission denied', () => {
   it('keeps the explanation when the user returns without granting it', async () => {
     await denySave();
 
-    await returnToForeground();
+    await setAppState('active');
 
     expect(screen.getByText('Dayhue can’t save to your photos')).toBeOnTheScreen();
   });
@@ -235,7 +228,7 @@ describe('Wallpaper permission denied', () => {
     const photoLibrary = await denySave();
     photoLibrary.isSavePermitted = true;
 
-    await returnToForeground();
+    await setAppState('active');
 
     expect(screen.getByRole('radio', { name: 'Your photo' })).toBeChecked();
   });

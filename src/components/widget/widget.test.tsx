@@ -1,9 +1,8 @@
 import { act, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
-import { resetAppState, setAppState } from '@dev/testing/appState';
 import { buildTask, NOW, TODAY } from '@dev/testing/builders';
-import { advanceTime, pressControl, renderApp, renderRoutes } from '@dev/testing/renderApp';
+import { advanceTime, pressControl, renderApp, renderRoutes, setAppState } from '@dev/testing/renderApp';
 import { storeRecords } from '@dev/testing/storeRecords';
 import { createWidgetDevice } from '@dev/testing/widgetDevice';
 
@@ -18,7 +17,6 @@ async function launchApp() {
   return device;
 }
 
-beforeEach(resetAppState);
 
 describe('the widget snapshot', () => {
   it('is written after launch', async () => {
