@@ -5,7 +5,7 @@ import type { CloudProvider } from '@/types/sync';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { takeLaunchParameter } from '../launchParameters';
+import { getLaunchParameter } from '../launchParameters';
 import { DEV_RELAY_URL, TEST_TOKEN_PREFIX } from '../syncServer/addresses';
 
 export const NO_RELAY = 'none';
@@ -35,10 +35,10 @@ export const useTestAccount = create(
 );
 
 useBuildSettings.setState(({ relayUrl, provider }) => ({
-  relayUrl: takeLaunchParameter('relay') ?? relayUrl,
-  provider: (takeLaunchParameter('cloud') ?? provider) === 'drive' ? 'drive' : 'icloud',
+  relayUrl: getLaunchParameter('relay') ?? relayUrl,
+  provider: (getLaunchParameter('cloud') ?? provider) === 'drive' ? 'drive' : 'icloud',
 }));
-useTestAccount.setState(({ account }) => ({ account: takeLaunchParameter('account') ?? account }));
+useTestAccount.setState(({ account }) => ({ account: getLaunchParameter('account') ?? account }));
 
 /** Returns the name that follows the prefix of a test token, or `null` when no account is signed in. */
 export function getAccountName(): string | null {

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { loadSyncStatus, subscribeToSyncStatus } from '@/services/sync/syncStatus';
 import type { SyncStatus } from '@/types/sync';
 
-import { buildLocalQuery, LOCAL_QUERY_KEY, useLocalQuery } from './useLocalQuery';
+import { buildLocalQuery, refreshLocalQueries, useLocalQuery } from './useLocalQuery';
 import { useServices } from './useServices';
 
 const SYNC_STATUS_KEY = 'syncStatus';
@@ -13,12 +13,6 @@ const SYNC_STATUS_KEY = 'syncStatus';
 export function useSyncStatus(): SyncStatus | undefined {
   const context = useServices();
   const queryClient = useQueryClient();
-  useEffect(() => {
-    const filters = { queryKey: [LOCAL_QUERY_KEY, SYNC_STATUS_KEY] };
-    return subscribeToSyncStatus(
-      context,
-      () => void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters)),
-    );
-  }, [context, queryClient]);
+  useEffect(() => subscribeToSyncStatus(context, () => void refreshLocalQueries(queryClient, [SYNC_STATUS_KEY])), [context, queryClient]);
   return useLocalQuery(buildLocalQuery([SYNC_STATUS_KEY], () => loadSyncStatus(context)));
 }

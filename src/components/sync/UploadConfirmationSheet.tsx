@@ -1,8 +1,9 @@
+import { commonStrings } from '@/constants/strings/common';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { getConfirmationStrings, syncStrings } from '@/constants/strings/sync';
+import { getConfirmationStrings } from '@/constants/strings/sync';
 import { useSyncActions } from '@/hooks/useSyncActions';
 import type { CloudProvider, ConfirmationCause } from '@/types/sync';
 
@@ -26,7 +27,7 @@ export function UploadConfirmationSheet({ provider, cause, epoch, onClose }: Pro
   return (
     <Sheet title={title} message={message} onClose={onClose}>
       <Button label={confirmLabel} onPress={handleConfirm} />
-      <Button label={syncStrings.notNow} variant="surface" onPress={onClose} />
+      <Button label={commonStrings.notNow} variant="surface" onPress={onClose} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import dayjs from 'dayjs';
+import { toLocalTime } from '@/domain/clockTime';
 
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/components/ui/IconTile';
@@ -38,7 +38,7 @@ const FAILURE_APPEARANCES: Partial<Record<FailureCause, Appearance>> = {
 function formatLastSync(lastSyncAt: Timestamp | null, { today, uses24HourClock }: DisplaySettings): string {
   if (lastSyncAt === null) return syncStrings.notSyncedYet;
   const date = toLocalDate(lastSyncAt);
-  const time = formatTime(dayjs(lastSyncAt).format('HH:mm'), uses24HourClock);
+  const time = formatTime(toLocalTime(lastSyncAt), uses24HourClock);
   return syncStrings.formatLastSync(date === today ? time : `${formatShortDate(date, today)}, ${time}`);
 }
 

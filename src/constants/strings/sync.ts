@@ -13,7 +13,6 @@ export const syncStrings = {
   connect: 'Connect',
   connectFailed: 'Couldn’t connect that account. Please try again.',
   review: 'Review',
-  notNow: 'Not now',
   paused: 'Sync is paused',
   formatSynced: (cloud: string): string => `Synced with ${cloud}`,
   formatLastSync: (time: string): string => `Last synced ${time}`,

@@ -10,7 +10,7 @@ import { RARE_ACTIONS, runSyncSimulation, SYNC_ACTIONS, USER_ACTIONS } from '@de
 import { loadSyncStatus } from './syncStatus';
 
 const SEED = 20270301;
-const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 100);
+const RUN_COUNT = 100;
 const MAX_CLOCK_OFFSET_MS = 600_000;
 
 const stepArbitrary = fc.record({
