@@ -9,16 +9,17 @@ const FORBIDDEN_LAYERS = {
   app: ['services', 'db', 'adapters', 'api'],
   components: ['app', 'services', 'db', 'adapters', 'api'],
   hooks: ['app', 'components', 'db', 'adapters', 'api'],
+  navigation: ['app', 'components', 'hooks', 'services', 'db', 'adapters', 'api'],
   store: ['app', 'components', 'hooks', 'services', 'db', 'adapters', 'api'],
-  services: ['app', 'components', 'hooks', 'store', 'adapters/device'],
-  db: ['app', 'components', 'hooks', 'store', 'services', 'adapters', 'api'],
-  adapters: ['app', 'components', 'hooks', 'store', 'services', 'db', 'api'],
-  api: ['app', 'components', 'hooks', 'store', 'services', 'db', 'adapters/device'],
-  domain: ['app', 'components', 'hooks', 'store', 'services', 'db', 'adapters'],
+  services: ['app', 'components', 'hooks', 'navigation', 'store', 'adapters/device'],
+  db: ['app', 'components', 'hooks', 'navigation', 'store', 'services', 'adapters', 'api'],
+  adapters: ['app', 'components', 'hooks', 'navigation', 'store', 'services', 'db', 'api'],
+  api: ['app', 'components', 'hooks', 'navigation', 'store', 'services', 'db', 'adapters/device'],
+  domain: ['app', 'components', 'hooks', 'navigation', 'store', 'services', 'db', 'adapters'],
 };
 
 const PLATFORM_IMPORTS = {
-  group: ['react', 'react-native', 'expo', 'expo-*'],
+  group: ['react', 'react-native', 'expo', 'expo-*', '@/api/*', '!@/api/generated'],
   message: 'src/domain is pure: no React, Expo or I/O.',
 };
 
@@ -46,7 +47,7 @@ module.exports = defineConfig([
         'error',
         {
           'newlines-between': 'always',
-alphabetize: { order: 'asc', caseInsensitive: true },
+          alphabetize: { order: 'asc', caseInsensitive: true },
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
         },
       ],

@@ -1,7 +1,14 @@
 const [, ...presetIgnorePatterns] = require('jest-expo/jest-preset').transformIgnorePatterns;
 
 /** Name prefixes of the packages that ship ES modules, JSX or worklets. */
-const UNTRANSPILED_PACKAGES = ['@?react-native', '@?expo', '@gorhom', '@shopify/flash-list', 'standard-navigation', 'uuid'];
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@gorhom',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'uuid',
+];
 
 /** Returns a Jest project that runs `testMatch` under the jest-expo preset of `platform`. */
 function createProject(platform, testMatch) {

@@ -1,3 +1,4 @@
+import { loadAsync } from 'expo-font';
 import { Appearance, TextInput } from 'react-native';
 
 const STYLES = `
@@ -33,6 +34,10 @@ function cancelClickAfterDrag(): void {
 export function installBrowserShims(): void {
   document.head.append(Object.assign(document.createElement('style'), { textContent: STYLES }));
   Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
+  // A phone build links the icon font into the app.
+  void loadAsync({
+    MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
+  });
   cancelClickAfterDrag();
   Object.assign(Appearance, { setColorScheme: () => undefined });
 }

@@ -1,4 +1,4 @@
-const PARAMETER_NAMES = ['account','clock','cloud','data','fault','now','panel','relay','weekStart'] as const;
+const PARAMETER_NAMES = ['account', 'clock', 'cloud', 'data', 'fault', 'now', 'panel', 'relay', 'weekStart'] as const;
 
 const launchUrl = new URL(window.location.href);
 const parameters = new URLSearchParams(launchUrl.search);
@@ -8,6 +8,6 @@ for (const name of PARAMETER_NAMES) launchUrl.searchParams.delete(name);
 window.history.replaceState(window.history.state, '', launchUrl);
 
 /** Returns a query parameter of the preview's first URL. */
-export function takeLaunchParameter(name: (typeof PARAMETER_NAMES)[number]): string | null {
+export function getLaunchParameter(name: (typeof PARAMETER_NAMES)[number]): string | null {
   return parameters.get(name);
 }

@@ -3,9 +3,8 @@ import { registerRootComponent } from 'expo';
 import { AppRoot } from '@/AppRoot';
 import { registerBackgroundHandlers } from '@/services/background';
 
-
 import { installBrowserShims } from './browserShims';
-import { takeLaunchParameter } from './launchParameters';
+import { getLaunchParameter } from './launchParameters';
 import { DevPanel } from './panel/DevPanel';
 import { previewAdapters } from './previewAdapters';
 import { previewApi } from './previewApi';
@@ -14,10 +13,10 @@ import { applyRegionalParameters } from './standIns/regionalSettings';
 export async function startPreview(): Promise<void> {
   installBrowserShims();
   applyRegionalParameters();
-  const hasPanel = takeLaunchParameter('panel') !== 'off';
-  const now = takeLaunchParameter('now');
+  const hasPanel = getLaunchParameter('panel') !== 'off';
+  const now = getLaunchParameter('now');
   if (now) previewApi.setClock(now);
-  if (takeLaunchParameter('data') === 'sample') await previewApi.loadSampleData();
+  if (getLaunchParameter('data') === 'sample') await previewApi.loadSampleData();
 
   globalThis.dayhuePreview = previewApi;
   registerBackgroundHandlers(previewAdapters);

@@ -1,6 +1,19 @@
 import { buildOccurrences, buildTask, buildTimestamp } from '@dev/testing/builders';
 
-import { addTodo, expect, getButton, getCheckbox, getField, getOption, getTodoRow, openApp, openNewEditor, openTab, saveEditor, test } from './support/app';
+import {
+  addTodo,
+  expect,
+  getButton,
+  getCheckbox,
+  getField,
+  getOption,
+  getTodoRow,
+  openApp,
+  openNewEditor,
+  openTab,
+  saveEditor,
+  test,
+} from './support/app';
 
 test('a fresh install is empty @check-1', async ({ page }) => {
   await openApp(page);

@@ -1,6 +1,19 @@
 import { buildSubtasks, buildTask } from '@dev/testing/builders';
 
-import { addTodo, expect, getButton, getField, getOption, getTodoRow, openApp, openDetail, openNewEditor, saveEditor, setWritesFailing, test } from './support/app';
+import {
+  addTodo,
+  expect,
+  getButton,
+  getField,
+  getOption,
+  getTodoRow,
+  openApp,
+  openDetail,
+  openNewEditor,
+  saveEditor,
+  setWritesFailing,
+  test,
+} from './support/app';
 import { dragBy } from './support/gestures';
 
 test('titles in any script are unchanged after a restart', async ({ page }) => {

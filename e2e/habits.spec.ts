@@ -1,6 +1,17 @@
 import { buildOccurrences, buildTask } from '@dev/testing/builders';
 
-import { expect, getButton, getCheckbox, getOption, getTodoRow, openApp, openDetail, openTab, setClock, test } from './support/app';
+import {
+  expect,
+  getButton,
+  getCheckbox,
+  getOption,
+  getTodoRow,
+  openApp,
+  openDetail,
+  openTab,
+  setClock,
+  test,
+} from './support/app';
 
 const habit = buildTask({ title: 'Run', recurrence: 'daily', dueDate: '2027-03-08' });
 

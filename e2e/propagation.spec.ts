@@ -15,7 +15,9 @@ const ACTIONS = [
 
 for (const { buttons, origin, recurrence } of ACTIONS) {
   test(`"${buttons[0]}" reaches the widget of a second device`, async ({ openSyncedDevice }) => {
-    const phone = await openSyncedDevice({ records: [buildTask({ title: 'Run', recurrence, dueDate: recurrence === 'daily' ? '2027-03-01' : '2027-03-10' })] });
+    const phone = await openSyncedDevice({
+      records: [buildTask({ title: 'Run', recurrence, dueDate: recurrence === 'daily' ? '2027-03-01' : '2027-03-10' })],
+    });
     const tablet = await openSyncedDevice({ parameters: WIDGET_PARAMETERS });
     await showWidgets(tablet);
     await expect(getWidgetTitles(tablet)).toHaveText(['Run']);

@@ -100,7 +100,7 @@ test('a denied permission is explained, and reminders start once it is granted',
   await expect.poll(() => listScheduledReminders(page)).toHaveLength(1);
 });
 
-test('turning reminders off cancels them and survives a restart', async ({ page }) => {
+test('reminders that were turned off stay off after a restart', async ({ page }) => {
   await openWithReminders(page, [habit]);
   await openTab(page, 'Settings');
   await getButton(page, 'Reminders, On').tap();

@@ -1,6 +1,16 @@
 import { buildTask } from '@dev/testing/builders';
 
-import { expect, getButton, getCheckbox, getOption, getTodoRow, openApp, openDetail, openTab, test } from './support/app';
+import {
+  expect,
+  getButton,
+  getCheckbox,
+  getOption,
+  getTodoRow,
+  openApp,
+  openDetail,
+  openTab,
+  test,
+} from './support/app';
 import { dragBy } from './support/gestures';
 
 test('a swipe moves a to-do to tomorrow with its time', async ({ page }) => {

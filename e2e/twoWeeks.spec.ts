@@ -1,6 +1,18 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getButton, getCheckbox, getField, getOption, getTodoRow, openDetail, openNewEditor, openTab, saveEditor, setClock } from './support/app';
+import {
+  expect,
+  getButton,
+  getCheckbox,
+  getField,
+  getOption,
+  getTodoRow,
+  openDetail,
+  openNewEditor,
+  openTab,
+  saveEditor,
+  setClock,
+} from './support/app';
 import { test } from './support/syncedDevices';
 
 async function addFromPhrase(page: Page, text: string, chipLabel: string, subtaskTitles: string[] = []) {

@@ -160,7 +160,7 @@ for (const { name, isRotated, ...size } of PHOTOS) {
   });
 }
 
-test('reports a file that is not an image and accepts another photo on Retry', async ({ page }) => {
+test('recovers from a file that is not an image', async ({ page }) => {
   await openMaker(page);
 
   await choosePhoto(page, Buffer.from('not an image'));

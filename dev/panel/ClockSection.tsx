@@ -1,7 +1,7 @@
-import { refreshDeviceState } from '@/store/deviceState';
 import dayjs, { type Dayjs } from 'dayjs';
 import { type ReactNode, useState } from 'react';
 
+import { refreshDeviceState } from '@/store/deviceState';
 
 import { previewAdapters } from '../previewAdapters';
 import { previewApi } from '../previewApi';

@@ -1,10 +1,11 @@
+import { type ReactNode, useState } from 'react';
+import { Pressable, ScrollView, StyleSheet, useColorScheme, View } from 'react-native';
+
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { DARK_COLORS, FLOATING_SHADOW, LIGHT_COLORS } from '@/constants/theme';
 import { ColorsContext } from '@/hooks/useColors';
-import { type ReactNode, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet, useColorScheme, View } from 'react-native';
 
 import { ClockSection } from './ClockSection';
 import { DataSection } from './DataSection';

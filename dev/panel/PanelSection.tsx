@@ -1,8 +1,8 @@
-import { ChipButton } from '@/components/ui/Chip';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ChipButton } from '@/components/ui/Chip';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 
 export function PanelSection({
   children,

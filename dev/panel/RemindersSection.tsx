@@ -1,11 +1,12 @@
-import { Card } from '@/components/ui/Card';
-import { ChipButton } from '@/components/ui/Chip';
-import { Text } from '@/components/ui/Text';
-import type { ReminderNotification } from '@/types/reminders';
 import dayjs from 'dayjs';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+
+import { Card } from '@/components/ui/Card';
+import { ChipButton } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
+import type { ReminderNotification } from '@/types/reminders';
 
 import { PanelButton, PanelSection } from './PanelSection';
 import { previewBackgroundTasks } from '../standIns/backgroundTasks';

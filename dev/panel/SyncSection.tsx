@@ -1,6 +1,7 @@
+import { type ReactNode, useState } from 'react';
+
 import { openServiceContext } from '@/services/context';
 import { syncOnce } from '@/services/sync/syncOnce';
-import { type ReactNode, useState } from 'react';
 
 import { previewAdapters } from '../previewAdapters';
 import { PanelButton, PanelSection } from './PanelSection';

@@ -1,6 +1,7 @@
-import { toLocalDate } from '@/domain/dates';
 import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { toLocalDate } from '@/domain/dates';
 
 import { PanelSection } from './PanelSection';
 import { previewClock } from '../standIns/clock';

@@ -1,11 +1,11 @@
+import { range } from 'es-toolkit/math';
+import seedrandom from 'seedrandom';
 
 import { addDays, toIsoDate } from '@/domain/dates';
 import { deriveOccurrenceId } from '@/domain/ids';
 import { listOccurrenceDays } from '@/domain/recurrence';
 import type { IsoDate } from '@/types/dates';
 import type { DataRecord, OccurrenceStatus, Subtask, Task } from '@/types/records';
-import { range } from 'es-toolkit/math';
-import seedrandom from 'seedrandom';
 
 import {
   PAST_TITLES,

@@ -1,5 +1,6 @@
-import type { FileSharing } from '@/adapters/fileSharing';
 import { getDocumentAsync } from 'expo-document-picker';
+
+import type { FileSharing } from '@/adapters/fileSharing';
 
 /** A download stands in for the share sheet, and the browser's file chooser for the document picker. */
 export const previewFileSharing: FileSharing = {

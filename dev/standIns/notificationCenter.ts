@@ -1,8 +1,9 @@
-import type { Notifications, ReminderEventHandler } from '@/adapters/notifications';
-import type { NotificationAccess, ReminderEvent, ReminderNotification } from '@/types/reminders';
 import { partition, sortBy, unionBy } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 import type { StoreApi } from 'zustand';
+
+import type { Notifications, ReminderEventHandler } from '@/adapters/notifications';
+import type { NotificationAccess, ReminderEvent, ReminderNotification } from '@/types/reminders';
 
 export interface NotificationCenterState extends NotificationAccess {
   /** The user's answer to the permission prompt. */

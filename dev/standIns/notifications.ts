@@ -1,6 +1,7 @@
-import { useDeviceState } from '@/store/deviceState';
 import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
+
+import { useDeviceState } from '@/store/deviceState';
 
 import { previewClock } from './clock';
 import { createNotificationCenter, FRESH_NOTIFICATION_STATE } from './notificationCenter';

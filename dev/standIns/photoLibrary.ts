@@ -1,10 +1,11 @@
-import { cropPhoto, pickPhoto } from '@/adapters/device/photoPicker';
-import type { PhotoLibrary } from '@/adapters/photoLibrary';
-import { toPixelSize } from '@/domain/wallpaper/geometry';
 import { delay } from 'es-toolkit/promise';
 import { Dimensions } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { create } from 'zustand';
+
+import { cropPhoto, pickPhoto } from '@/adapters/device/photoPicker';
+import type { PhotoLibrary } from '@/adapters/photoLibrary';
+import { toPixelSize } from '@/domain/wallpaper/geometry';
 
 export type PhotoLibraryMode = 'allowed' | 'denied' | 'slow' | 'failing';
 

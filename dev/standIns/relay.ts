@@ -1,9 +1,10 @@
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
 import { createDeviceNetwork } from '@/adapters/device/network';
 import type { RelayAccess } from '@/adapters/relay';
 import { createId } from '@/domain/ids';
 import type { CloudProvider } from '@/types/sync';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { getLaunchParameter } from '../launchParameters';
 import { DEV_RELAY_URL, TEST_TOKEN_PREFIX } from '../syncServer/addresses';

@@ -1,7 +1,8 @@
+import { z } from 'zod';
+
 import { zPullResponse, zPushRequest } from '@/api/generated/zod.gen';
 import { syncRecordSchema } from '@/api/pullResponse';
 import { MAX_PUSH_BYTES, MAX_PUSH_RECORDS } from '@/constants/sync';
-import { z } from 'zod';
 
 import type { MemoryAccount } from './memoryAccount';
 

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import type { SqlConnection, SqlValue } from '@/types/sql';
 import initSqlJs from 'sql.js';
 
+import type { SqlConnection, SqlValue } from '@/types/sql';
 
 const wasmBinary = new Uint8Array(readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm'))).buffer;
 const sqlJs = initSqlJs({ wasmBinary });

@@ -1,8 +1,9 @@
 import { EventEmitter } from 'node:events';
 
+import axios, { type AxiosAdapter, AxiosError } from 'axios';
+
 import type { RelayAccess, RelaySocket } from '@/adapters/relay';
 import type { CloudProvider } from '@/types/sync';
-import axios, { type AxiosAdapter, AxiosError } from 'axios';
 
 import { TEST_TOKEN_PREFIX } from '../syncServer/addresses';
 import type { MemoryServer } from '../syncServer/memoryServer';

@@ -1,9 +1,10 @@
+import { omit } from 'es-toolkit/object';
+import { createStore, type StoreApi } from 'zustand';
+
 import type { WidgetContainer } from '@/adapters/widgetContainer';
 import { createId } from '@/domain/ids';
 import type { WidgetIntent } from '@/domain/widgetIntent';
 import { WIDGET_FORMAT_VERSION } from '@/domain/widgetSnapshot';
-import { omit } from 'es-toolkit/object';
-import { createStore, type StoreApi } from 'zustand';
 
 export interface WidgetFiles {
   snapshotText: string | null;

@@ -1,7 +1,7 @@
+import { toLocalDate } from '@/domain/dates';
 import { createId } from '@/domain/ids';
 import { EMPTY_TASK_FORM } from '@/domain/taskEdit';
 import type { TaskForm } from '@/domain/validation';
-import { toLocalDate } from '@/domain/dates';
 import { loadAgenda } from '@/services/agenda';
 import type { ServiceContext } from '@/services/context';
 import { loadTaskForm, saveTask } from '@/services/tasks';

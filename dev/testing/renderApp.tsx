@@ -1,10 +1,10 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import type { Adapters } from '@/adapters/types';
 import { AdaptersContext } from '@/hooks/useServices';
 import { usePendingCompletions } from '@/store/pendingCompletions';
 import { hideSnackbar } from '@/store/snackbar';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { AppState, type AppStateStatus } from 'react-native';
 
 import { createTestDevice, type TestDevice, type TestDeviceOptions } from './testDevice';
 

@@ -1,7 +1,8 @@
+import { once } from 'es-toolkit/function';
+
 import type { Adapters } from '@/adapters/types';
 import { openServiceContext, type ServiceContext } from '@/services/context';
 import type { DataRecord } from '@/types/records';
-import { once } from 'es-toolkit/function';
 
 import { NOW } from './builders';
 import { createMemoryBackgroundTasks } from './memoryBackgroundTasks';

@@ -1,7 +1,8 @@
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 
 import type { DayContent } from './dayContent';
 import { HORIZONTAL_MARGIN, type WidgetFamily } from './families';

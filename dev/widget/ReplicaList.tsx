@@ -1,6 +1,7 @@
-import { Text } from '@/components/ui/Text';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
 
 import { type DayContent, getRowId, selectRows } from './dayContent';
 import { HORIZONTAL_MARGIN, type WidgetFamily } from './families';

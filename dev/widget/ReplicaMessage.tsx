@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile, type Tone } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
 
 import { launchApp } from './launchApp';
 

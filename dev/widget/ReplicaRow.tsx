@@ -1,11 +1,12 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
 import { ColorDot } from '@/components/ui/ColorDot';
 import { Text } from '@/components/ui/Text';
 import { needsOutline } from '@/domain/colors';
 import { formatTime } from '@/domain/dateFormat';
 import { useColors } from '@/hooks/useColors';
 import type { IsoDate } from '@/types/dates';
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
 
 import { checkOffRow } from './checkOff';
 import type { WidgetRow } from './dayContent';

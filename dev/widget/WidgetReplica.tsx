@@ -1,6 +1,7 @@
-import { useColors } from '@/hooks/useColors';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '@/hooks/useColors';
 
 import type { DayContent } from './dayContent';
 import type { WidgetFamily } from './families';

@@ -1,8 +1,9 @@
+import { attempt } from 'es-toolkit/util';
+import { z } from 'zod';
+
 import { parseWidgetIntent, type WidgetIntent } from '@/domain/widgetIntent';
 import { WIDGET_FORMAT_VERSION, type WidgetDay, type WidgetItem } from '@/domain/widgetSnapshot';
 import type { IsoDate } from '@/types/dates';
-import { attempt } from 'es-toolkit/util';
-import { z } from 'zod';
 
 import type { WidgetFiles } from '../testing/memoryWidgetContainer';
 

@@ -10,7 +10,6 @@ import { captureState, VIEWPORTS } from './capture';
 import { expect, getButton, openApp, setWritesFailing, test } from '../support/app';
 import { chooseBackupFile, exportBackupFile, UNREADABLE_FILES, writeBackupFile } from '../support/backup';
 
-
 async function captureWhenShown(page: Page, text: string, name: string) {
   await expect(page.getByText(text)).toBeVisible();
   await captureState(page, name);

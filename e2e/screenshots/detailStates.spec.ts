@@ -1,5 +1,5 @@
-import { getButton, openApp, openDetail, test } from '../support/app';
 import { captureState } from './capture';
+import { getButton, openApp, openDetail, test } from '../support/app';
 
 /** Each state is reached by opening the sample to-do `title` and tapping `buttons` in order. */
 const STATES = [

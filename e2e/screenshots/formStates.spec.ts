@@ -1,6 +1,6 @@
+import { captureState } from './capture';
 import { getButton, getCheckbox, getField, getOption, openApp, openDetail, test } from '../support/app';
 import { dragBy } from '../support/gestures';
-import { captureState } from './capture';
 
 const parameters = { data: 'sample' };
 

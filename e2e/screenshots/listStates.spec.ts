@@ -1,9 +1,9 @@
 import { PALETTE } from '@/constants/palette';
 import { buildCategory, buildOccurrences, buildTask, buildTimestamp, TODAY } from '@dev/testing/builders';
 
+import { captureState } from './capture';
 import { expect, getButton, getCheckbox, getOption, getTodoRow, openApp, setWritesFailing, test } from '../support/app';
 import { dragBy } from '../support/gestures';
-import { captureState } from './capture';
 
 const SAMPLE = { parameters: { data: 'sample' } };
 const EMPTY_SCREENS = {
@@ -40,7 +40,10 @@ test('Launch, unexpected error', async ({ page }) => {
 });
 
 test('Today, all done, with colors close to the surfaces', async ({ page }) => {
-  const categories = [buildCategory({ name: 'Snow', colorHex: '#FCFCFC' }), buildCategory({ name: 'Ink', colorHex: '#16171A', sortOrder: 1 })];
+  const categories = [
+    buildCategory({ name: 'Snow', colorHex: '#FCFCFC' }),
+    buildCategory({ name: 'Ink', colorHex: '#16171A', sortOrder: 1 }),
+  ];
   const tasks = categories.map(({ id }) => buildTask({ categoryId: id, completedAt: buildTimestamp(TODAY) }));
   await openApp(page, { records: [...categories, ...tasks] });
   await captureState(page, 'today-all-done');
@@ -53,7 +56,9 @@ test('Today, a filter with no matches', async ({ page }) => {
 });
 
 test('Today, 300 rows', async ({ page }) => {
-  await openApp(page, { records: Array.from({ length: 300 }, (_, index) => buildTask({ title: `Label box ${index}` })) });
+  await openApp(page, {
+    records: Array.from({ length: 300 }, (_, index) => buildTask({ title: `Label box ${index}` })),
+  });
   await captureState(page, 'today-300-rows');
 });
 
@@ -78,8 +83,12 @@ test('Today, menu', async ({ page }) => {
 });
 
 test('Calendar, a six-week month with 12 categories on one day', async ({ page }) => {
-  const categories = Object.entries(PALETTE).map(([name, colorHex], sortOrder) => buildCategory({ name, colorHex, sortOrder }));
-  const tasks = categories.map(({ id, name }) => buildTask({ title: `${name} paint`, categoryId: id, dueDate: '2027-05-12' }));
+  const categories = Object.entries(PALETTE).map(([name, colorHex], sortOrder) =>
+    buildCategory({ name, colorHex, sortOrder }),
+  );
+  const tasks = categories.map(({ id, name }) =>
+    buildTask({ title: `${name} paint`, categoryId: id, dueDate: '2027-05-12' }),
+  );
   await openApp(page, { path: '/calendar', now: '2027-05-12T09:41', records: [...categories, ...tasks] });
   await captureState(page, 'calendar-six-weeks');
 });

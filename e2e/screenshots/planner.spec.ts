@@ -1,7 +1,6 @@
 import { captureState, VIEWPORTS } from './capture';
 import { getButton, getField, getOption, openApp, openDetail, openNewEditor, openTab, test } from '../support/app';
 
-
 for (const [device, viewport] of Object.entries(VIEWPORTS)) {
   test.describe(device, () => {
     test.use({ viewport });

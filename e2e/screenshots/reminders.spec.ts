@@ -40,7 +40,6 @@ test('Reminders: failed', async ({ page }) => {
   await captureState(page, 'reminders-failed');
 });
 
-
 for (const [device, viewport] of Object.entries(VIEWPORTS)) {
   test(`Reminders: ${device}`, async ({ page }) => {
     const title = 'Call the property manager about the heating in the guest room';

@@ -9,7 +9,6 @@ import { expect, getButton, getOption, openApp, test } from '../support/app';
 import { createLandscapePhoto, createPlainPhoto } from '../support/images';
 import { buildColoredTodos, choosePhoto, getPreview, saveWallpaper, setPhotoLibraryMode } from '../support/wallpaper';
 
-
 const MANY_TITLES = [
   'Prepare the roadmap review',
   'Call the plumber about the kitchen tap and ask for a quote',

@@ -10,7 +10,6 @@ const LONG_TITLE =
   'Call the plumber about the kitchen tap, ask for a written quote that covers the dishwasher hose and the radiator ' +
   'in the hall, and find out whether they can come on Thursday before the school run starts';
 
-
 async function captureWidgets(page: Page, name: string, expectedText: string) {
   await expect(getWidget(page)).toContainText(expectedText);
   await page.getByTestId('widget-replicas').evaluate((element) => element.scrollIntoView({ block: 'center' }));

@@ -2,8 +2,8 @@ import type { Locator } from '@playwright/test';
 
 const STEP_COUNT = 15;
 
-/** Drags from the center of `locator`. `whileHeld` runs before the release. */
-export async function dragBy(locator: Locator, { x = 0, y = 0 }, whileHeld?: () => Promise<void>) {
+/** Drags from the center of `locator`. */
+export async function dragBy(locator: Locator, { x = 0, y = 0 }, onBeforeRelease?: () => Promise<void>) {
   const page = locator.page();
   await locator.hover();
   const box = (await locator.boundingBox())!;
@@ -15,6 +15,6 @@ export async function dragBy(locator: Locator, { x = 0, y = 0 }, whileHeld?: () 
     await page.mouse.move(box.x + box.width / 2 + x * progress, box.y + box.height / 2 + y * progress);
     await page.waitForTimeout(16);
   }
-  await whileHeld?.();
+  await onBeforeRelease?.();
   await page.mouse.up();
 }

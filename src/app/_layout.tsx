@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,6 +7,7 @@ import { ColorsProvider } from '@/components/shell/ColorsProvider';
 import { FailureScreen } from '@/components/shell/FailureScreen';
 import { LaunchGate } from '@/components/shell/LaunchGate';
 import { Snackbar } from '@/components/shell/Snackbar';
+import { SheetHost } from '@/components/ui/SheetHost';
 import { shellStrings } from '@/constants/strings/shell';
 
 /** Puts the tabs under a screen that a link opens on a cold start, so that Back has a target. */
@@ -31,13 +31,14 @@ export default function AppLayout(): ReactNode {
       <KeyboardProvider>
         <ColorsProvider>
           <LaunchGate>
-            <BottomSheetModalProvider>
+            <SheetHost>
               <Stack screenOptions={{ headerShown: false }}>
                 <Stack.Screen name="(tabs)" />
-                <Stack.Screen name="editor" options={{ presentation: 'modal' }} />
+                {/* In an iOS page sheet, the sheet library underestimates how much the keyboard covers. */}
+                <Stack.Screen name="editor" options={{ presentation: 'fullScreenModal' }} />
               </Stack>
               <Snackbar />
-            </BottomSheetModalProvider>
+            </SheetHost>
           </LaunchGate>
         </ColorsProvider>
       </KeyboardProvider>

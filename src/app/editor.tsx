@@ -1,14 +1,13 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { MissingTodoScreen } from '@/components/detail/MissingTodoScreen';
-import { type EditorParameters, parseEditorOrigin } from '@/components/editor/editorRoute';
 import { TaskEditor } from '@/components/editor/TaskEditor';
+import { SheetHost } from '@/components/ui/SheetHost';
 import { createId } from '@/domain/ids';
 import { EMPTY_TASK_FORM } from '@/domain/taskEdit';
 import { useTaskForm } from '@/hooks/queries';
+import { type EditorParameters, parseEditorOrigin } from '@/navigation/editorRoute';
 import { useToday } from '@/store/deviceState';
 
 function NewTaskEditor(parameters: EditorParameters): ReactNode {
@@ -29,12 +28,10 @@ function StoredTaskEditor({ taskId }: { taskId: string }): ReactNode {
 
 export default function EditorScreen(): ReactNode {
   const parameters = useLocalSearchParams<EditorParameters>();
-  // iOS presents a modal above the root view. It needs its own insets, and its own host for sheets to appear above it.
+  // iOS presents a modal above the root view, and so above the sheets of the root host.
   return (
-    <SafeAreaProvider>
-      <BottomSheetModalProvider>
-        {parameters.taskId ? <StoredTaskEditor taskId={parameters.taskId} /> : <NewTaskEditor {...parameters} />}
-      </BottomSheetModalProvider>
-    </SafeAreaProvider>
+    <SheetHost>
+      {parameters.taskId ? <StoredTaskEditor taskId={parameters.taskId} /> : <NewTaskEditor {...parameters} />}
+    </SheetHost>
   );
 }

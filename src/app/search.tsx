@@ -32,12 +32,11 @@ export default function AllTodosScreen(): ReactNode {
           onChange={(categoryFilter) => changeSearch({ categoryFilter })}
         />
       </View>
-      {result && <View testID={`search-results/${result.request.query}`} style={styles.results}><SearchResults result={result} onLoadMore={() => changeSearch({ limit: 2 * result.request.limit })} /></View>}
+      {result && <SearchResults result={result} onLoadMore={() => changeSearch({ limit: 2 * result.request.limit })} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  results: { flex: 1 },
   controls: { paddingHorizontal: SCREEN_MARGIN },
 });

@@ -77,6 +77,7 @@ export const ADD_BUTTON_SIZE = 56;
 export const TAB_BAR_HEIGHT = 60;
 export const TABLET_MIN_WIDTH = 768;
 export const CONTENT_MAX_WIDTH = 720;
+export const PRESSED_OPACITY = 0.6;
 export const MAX_FONT_SCALE = 2;
 
 export const FLOATING_SHADOW = '0 6px 16px rgba(16, 24, 40, 0.22)';

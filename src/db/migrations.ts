@@ -4,7 +4,7 @@ import { INITIAL_SCHEMA } from './migrations/001-initial-schema';
 import { runTransaction } from './transaction';
 
 /** The script at index N upgrades `PRAGMA user_version` from N to N + 1. A released script never changes. */
-export const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];
+const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];
 
 export class NewerDatabaseError extends Error {
   constructor(storedVersion: number, supportedVersion: number) {

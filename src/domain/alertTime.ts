@@ -2,12 +2,7 @@ import dayjs from 'dayjs';
 
 import type { ClockTime, IsoDate } from '@/types/dates';
 
-import { buildClockTime, splitClockTime } from './clockTime';
-
-/** Returns the wall-clock time of `instant` in the device's time zone. */
-export function toLocalTime(instant: Date): ClockTime {
-  return buildClockTime(instant.getHours(), instant.getMinutes());
-}
+import { buildClockTime, splitClockTime, toLocalTime } from './clockTime';
 
 /**
  * Returns the instant of `time` on `date` in the device's time zone. A time that daylight saving skips resolves to

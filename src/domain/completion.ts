@@ -3,7 +3,6 @@ import type { Draft, Occurrence, Subtask, Task } from '@/types/records';
 import type { TodoStatus, TodoSubtask } from '@/types/todos';
 
 import { deriveOccurrenceId } from './ids';
-import { hasOccurrenceOn } from './recurrence';
 
 /** A future occurrence can be skipped but not checked. A non-repeating task can be checked at any time. */
 export function canCheckOff(occurrenceDate: IsoDate | null, today: IsoDate): boolean {
@@ -28,14 +27,6 @@ export function buildSubtaskCompletion(subtask: Subtask, occurrenceDate: IsoDate
   if (occurrenceDate === null) return { ...subtask, done };
   const id = deriveOccurrenceId(subtask.id, occurrenceDate);
   return { type: 'subtaskOccurrence', id, subtaskId: subtask.id, date: occurrenceDate, deleted: !done };
-}
-
-/** Returns the occurrence that keeps a completed task checked on its due date after an edit makes it repeat. */
-export function carryOverCompletion(before: Draft<Task>, after: Draft<Task>): Draft<Occurrence>[] {
-  const { recurrence, completedAt, dueDate } = before;
-  const isTurnedOn = recurrence === 'none' && after.recurrence !== 'none';
-  const isKept = isTurnedOn && completedAt && dueDate && hasOccurrenceOn(after, dueDate);
-  return isKept ? [buildOccurrence(after.id, dueDate, 'done')] : [];
 }
 
 /** Checking the last open sub-task completes the parent, and unchecking any sub-task reopens it. */

@@ -2,6 +2,8 @@ import dayjs from 'dayjs';
 
 import type { DateRange, DayNumber, IsoDate, Timestamp, Weekday } from '@/types/dates';
 
+import { padTwoDigits } from './clockTime';
+
 const MS_PER_DAY = 86_400_000;
 export const DAYS_PER_WEEK = 7;
 
@@ -10,7 +12,9 @@ export const ALL_DATES: DateRange = { startDate: '0000-01-01', endDate: '9999-12
 
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function toLocalDate(instant: Date | Timestamp): IsoDate {
-  return dayjs(instant).format('YYYY-MM-DD');
+  // `Dayjs.format` would add about 50% to the time of parsing a date phrase.
+  const date = new Date(instant);
+  return `${date.getFullYear()}-${padTwoDigits(date.getMonth() + 1)}-${padTwoDigits(date.getDate())}`;
 }
 
 /** Returns the first instant of `date` in the device's time zone. */

@@ -6,7 +6,11 @@ import type { TaskForm } from './validation';
 
 function getPresetDueDate(recurrence: Recurrence, form: TaskForm, initial: TaskForm, today: IsoDate): IsoDate | null {
   const wasRepeating = initial.recurrence !== 'none';
-  if (recurrence === 'none') return wasRepeating ? today : form.dueDate;
+  if (recurrence === 'none') {
+    const isStartPreset = form.dueDate === today && initial.dueDate !== null && initial.dueDate < today;
+    if (wasRepeating) return today;
+    return isStartPreset ? initial.dueDate : form.dueDate;
+  }
   if (form.recurrence !== 'none') return form.dueDate;
   return wasRepeating ? initial.dueDate : getLaterDate(form.dueDate ?? today, today);
 }

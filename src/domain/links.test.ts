@@ -19,5 +19,9 @@ it.each(['file:///notes.txt', 'version 1.2 is out'])('leaves %j as text', (text)
 it('keeps every character of the text', () => {
   const text = 'Line 1 🎉\r\nexample.com 日本語';
 
-  expect(splitLinks(text).map((span) => span.text).join('')).toBe(text);
+  expect(
+    splitLinks(text)
+      .map((span) => span.text)
+      .join(''),
+  ).toBe(text);
 });

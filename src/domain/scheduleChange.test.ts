@@ -1,7 +1,8 @@
 import { buildTask, TODAY } from '@dev/testing/builders';
 
-import { getRepeatState } from './recurrence';
-import { changeSchedule, endSchedule } from './scheduleChange';
+import { ALL_DATES, toIsoDate } from './dates';
+import { getRepeatState, listOccurrenceDays } from './recurrence';
+import { addOccurrenceDate, changeSchedule, endSchedule } from './scheduleChange';
 
 const OPEN_TODAY = { today: TODAY, isTodayResolved: false };
 const RESOLVED_TODAY = { today: TODAY, isTodayResolved: true };
@@ -91,4 +92,23 @@ describe('endSchedule', () => {
   it('turns a repeat without history into a non-repeating task', () => {
     expect(endSchedule({ ...daily, dueDate: TODAY }, OPEN_TODAY)).toMatchObject({ recurrence: 'none', dueDate: TODAY });
   });
+});
+
+it('dates a stopped repeat without history on its first occurrence', () => {
+  const fridays = buildTask({ recurrence: 'weekly', weekdays: [5], dueDate: '2027-03-08' });
+
+  expect(endSchedule(fridays, OPEN_TODAY).dueDate).toBe('2027-03-12');
+});
+
+describe('addOccurrenceDate', () => {
+  const paused = changeSchedule({ ...daily, ...MONDAYS }, { dueDate: '2027-03-20' }, OPEN_TODAY);
+  const task = { ...paused, repeatEndDate: '2027-04-10' };
+  const listDates = (scheduled: typeof task) => listOccurrenceDays(scheduled, ALL_DATES).map(toIsoDate);
+
+  it.each(['2027-02-20', '2027-03-03', '2027-03-15', '2027-03-24', '2027-04-20'])(
+    'adds %s and no other date',
+    (date) => {
+      expect(listDates(addOccurrenceDate(task, date))).toEqual([...listDates(task), date].sort());
+    },
+  );
 });

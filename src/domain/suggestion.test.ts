@@ -2,8 +2,8 @@ import { NOW, TODAY } from '@dev/testing/builders';
 
 import { buildSuggestion } from './suggestion';
 
-function suggestFor(title: string, dueDate: string | null = TODAY) {
-  return buildSuggestion({ title, dueDate }, { now: new Date(NOW), weekStart: 1, uses24HourClock: true });
+function suggestFor(title: string, dueDate: string | null = TODAY, recurrence: 'none' | 'daily' = 'none') {
+  return buildSuggestion({ title, dueDate, recurrence }, { now: new Date(NOW), weekStart: 1, uses24HourClock: true });
 }
 
 it.each([
@@ -26,4 +26,11 @@ it.each([
 
 it('leaves the time and repeat of the form when the phrase names only a date', () => {
   expect(suggestFor('call Sam on Friday')?.changes).toEqual({ title: 'call Sam', dueDate: '2027-03-12' });
+});
+
+it('offers only the time for a repeating form', () => {
+  expect(suggestFor('Gym 6pm', '2026-12-15', 'daily')).toEqual({
+    label: 'Due 18:00',
+    changes: { title: 'Gym', dueTime: '18:00' },
+  });
 });

@@ -22,6 +22,14 @@ export function reviveRecord(record: DataRecord, deletedAt: Timestamp, now: Time
   return stampRecord({ ...record, deleted: false }, tombstone, { now, completionTime });
 }
 
+/** Each renewal adds 1 ms. No user changes a record again within this time. */
+const MAX_RENEWAL_MS = 100;
+
+/** Whether `version` is `record` or derives from it through `renewRecord` alone. */
+export function isRenewalOf(version: Pick<DataRecord, 'updatedAt'>, record: DataRecord): boolean {
+  return Date.parse(version.updatedAt) - Date.parse(record.updatedAt) <= MAX_RENEWAL_MS;
+}
+
 /** Returns the earliest version after `record`. It supersedes the deletion marker of `record`, and no later edit. */
 export function renewRecord(record: DataRecord): DataRecord {
   return reviveRecord(record, record.updatedAt, record.updatedAt);

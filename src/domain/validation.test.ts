@@ -1,7 +1,13 @@
 import { UNCATEGORIZED } from '@/constants/palette';
 
 import { EMPTY_TASK_FORM } from './taskEdit';
-import { colorHexSchema, createCategoryFormSchema, parseDateParameter, type TaskForm, taskFormSchema } from './validation';
+import {
+  colorHexSchema,
+  createCategoryFormSchema,
+  parseDateParameter,
+  type TaskForm,
+  taskFormSchema,
+} from './validation';
 
 function parseTask(fields: Partial<TaskForm>) {
   return taskFormSchema.safeParse({ ...EMPTY_TASK_FORM, title: 'Read', ...fields });

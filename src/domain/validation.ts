@@ -73,3 +73,8 @@ export function createCategoryFormSchema(
 export function parseDateParameter(parameter: unknown): IsoDate | null {
   return z.iso.date().safeParse(parameter).data ?? null;
 }
+
+/** Returns `null` for a link parameter that is not a record id. */
+export function parseIdParameter(parameter: unknown): string | null {
+  return z.guid().toLowerCase().safeParse(parameter).data ?? null;
+}

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
@@ -23,7 +24,7 @@ const STAMP_FIELDS: string[] = [
 ] satisfies StampField[];
 
 /** The field that `completionUpdatedAt` versions. `editedAt` versions all others. */
-export const COMPLETION_FIELDS = { task: 'completedAt', subtask: 'done' } as const;
+const COMPLETION_FIELDS = { task: 'completedAt', subtask: 'done' } as const;
 
 /** Returns `max(now, previous + 1 ms)`, so that a write supersedes its predecessor even when the clock is behind. */
 export function advanceTimestamp(previous: Timestamp | undefined, now: Timestamp): Timestamp {
@@ -69,8 +70,14 @@ export function stampRecord(draft: Draft, previous: DataRecord | undefined, time
   }
 }
 
-/** Returns `current` with only the fields that `change` modified set back. A created record is deleted. */
+/** Returns `current` with the fields that `change` modified set back, unless they changed again. A created record is deleted. */
 export function revertChange(current: DataRecord, { before, after }: RecordChange): Draft {
+  const fieldsChangedSince = listChangedFields(after, current);
+  // All fields of an occurrence describe one state, so a later change replaces the action as a whole.
+  if (current.type === 'occurrence' && fieldsChangedSince.length > 0) return current;
   if (!before) return { ...current, deleted: true };
-  return { ...current, ...pick<FieldValues, string>(before, listChangedFields(before, after)) };
+  return {
+    ...current,
+    ...pick<FieldValues, string>(before, difference(listChangedFields(before, after), fieldsChangedSince)),
+  };
 }

@@ -8,7 +8,7 @@ import { previewRestore, restoreBackup } from '@/services/backup/restoreBackup';
 import type { ServiceContext } from '@/services/context';
 import type { Backup, BackupFileFault, BackupProgress, ProgressListener, RestoreSummary } from '@/types/backup';
 
-import { buildLocalQuery, LOCAL_QUERY_KEY, useLocalQuery } from './useLocalQuery';
+import { buildLocalQuery, refreshLocalQueries, useLocalQuery } from './useLocalQuery';
 import { useServices } from './useServices';
 
 const EXPORT_STATUS_KEY = 'exportStatus';
@@ -108,7 +108,7 @@ export function useBackupFlow(): BackupFlow {
     startExport: () =>
       void runOperation('exportFailed', async (onProgress) => {
         await exportBackup(context, onProgress);
-        await queryClient.invalidateQueries({ queryKey: [LOCAL_QUERY_KEY, EXPORT_STATUS_KEY] });
+        await refreshLocalQueries(queryClient, [EXPORT_STATUS_KEY]);
         return START;
       }),
     chooseFile: () => void runOperation('readFailed', (onProgress) => previewPickedFile(context, onProgress)),

@@ -7,13 +7,13 @@ import { getTodoKey } from '@/domain/todos';
 import { type CompletionRequest, setCompletion } from '@/services/completion';
 import { addPendingCompletion, usePendingCompletions } from '@/store/pendingCompletions';
 
-import { LOCAL_QUERY_KEY } from './useLocalQuery';
+import { waitForLocalQueries } from './useLocalQuery';
 import { useWrite } from './useWrite';
 
 /** How long a checked row stays at its index before the list reorders. */
 const REORDER_DELAY_MS = 550;
 
-interface Completion {
+export interface Completion {
   isDone: boolean;
   toggleDone: () => void;
 }
@@ -31,11 +31,7 @@ export function useCompletion(target: Omit<CompletionRequest, 'done'>, isStoredD
     const isSaved = await runWrite((context) => setCompletion(context, { ...target, done }));
     if (isSaved) {
       await delay(REORDER_DELAY_MS);
-      // Joins the reads that the write started, if any is still in progress.
-      await queryClient.refetchQueries(
-        { queryKey: [LOCAL_QUERY_KEY], fetchStatus: 'fetching' },
-        { cancelRefetch: false },
-      );
+      await waitForLocalQueries(queryClient);
     }
     removePendingCompletion();
   }

@@ -16,6 +16,7 @@ import { usePreferences } from '@/store/preferences';
 import { showSnackbar } from '@/store/snackbar';
 
 import { buildTodayQuery } from './queries';
+import { refreshLocalQueries } from './useLocalQuery';
 import { useAdapters } from './useServices';
 
 export type LaunchState =
@@ -31,6 +32,7 @@ async function loadData(adapters: Adapters): Promise<LaunchState> {
   const queryClient = new QueryClient({
     queryCache: new QueryCache({ onError: () => showSnackbar({ text: commonStrings.readFailed }) }),
   });
+  context.changes.subscribe(() => void refreshLocalQueries(queryClient));
   await queryClient.prefetchQuery(buildTodayQuery(context, useDeviceState.getState().today));
   return { status: 'ready', context, queryClient };
 }

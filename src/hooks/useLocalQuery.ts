@@ -1,11 +1,22 @@
-import { keepPreviousData, useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { keepPreviousData, type QueryClient, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 /** The prefix of every query that reads SQLite. Each change of records invalidates it. */
-export const LOCAL_QUERY_KEY = 'local';
+const LOCAL_QUERY_KEY = 'local';
 
 export function buildLocalQuery<Data>(key: unknown[], queryFn: () => Promise<Data>): UseQueryOptions<Data> {
   return { queryKey: [LOCAL_QUERY_KEY, ...key], queryFn, networkMode: 'always', staleTime: Infinity, retry: false };
+}
+
+/** Reads the focused queries under `key` again. Invalidation alone would not restart a first read in progress. */
+export async function refreshLocalQueries(queryClient: QueryClient, key: unknown[] = []): Promise<void> {
+  const filters = { queryKey: [LOCAL_QUERY_KEY, ...key] };
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
+export function waitForLocalQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries({ queryKey: [LOCAL_QUERY_KEY], fetchStatus: 'fetching' }, { cancelRefetch: false });
 }
 
 /**

@@ -1,7 +1,8 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { buildDetailHref } from '@/navigation/detailRoute';
+import { followExternalLink } from '@/navigation/externalLinks';
 import { pressedReminderStore } from '@/services/reminders/pressedReminder';
 
 import { useOnForeground } from './useOnForeground';
@@ -21,7 +22,7 @@ function usePressedReminderNavigation(): void {
   useEffect(() => {
     if (!notification) return;
     pressedReminderStore.setState({ notification: null });
-    router.navigate({ pathname: '/task/[id]', params: { id: notification.taskId, date: notification.date } });
+    followExternalLink(buildDetailHref(notification.taskId, notification.date));
   }, [notification]);
 }
 

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
-
 import { commonStrings } from '@/constants/strings/common';
 import { describeDestination, type EditorOrigin } from '@/domain/saveDestination';
 import type { TaskEdit } from '@/domain/taskEdit';
+import { openDetail } from '@/navigation/detailRoute';
 import { saveTask } from '@/services/tasks';
 import { useToday } from '@/store/deviceState';
 import { hideSnackbar, showSnackbar } from '@/store/snackbar';
@@ -23,8 +22,7 @@ export function useSaveTask(taskId: string, origin: EditorOrigin | undefined): (
     if (!isSaved) return false;
     if (edit.submitted.dueTime && edit.submitted.dueTime !== edit.initial.dueTime) promptForReminders();
     const text = origin && describeDestination(edit.submitted, origin, { today, categories });
-    const openDetail = (): void => router.push({ pathname: '/task/[id]', params: { id: taskId } });
-    if (text) showSnackbar({ text, action: { label: commonStrings.view, onPress: openDetail } });
+    if (text) showSnackbar({ text, action: { label: commonStrings.view, onPress: () => openDetail(taskId) } });
     return true;
   };
 }

@@ -13,6 +13,9 @@ const SYNC_STATUS_KEY = 'syncStatus';
 export function useSyncStatus(): SyncStatus | undefined {
   const context = useServices();
   const queryClient = useQueryClient();
-  useEffect(() => subscribeToSyncStatus(context, () => void refreshLocalQueries(queryClient, [SYNC_STATUS_KEY])), [context, queryClient]);
+  useEffect(
+    () => subscribeToSyncStatus(context, () => void refreshLocalQueries(queryClient, [SYNC_STATUS_KEY])),
+    [context, queryClient],
+  );
   return useLocalQuery(buildLocalQuery([SYNC_STATUS_KEY], () => loadSyncStatus(context)));
 }

@@ -1,6 +1,7 @@
 import type { DataRecord } from '@/types/records';
 import { createMemoryServer } from '@dev/syncServer/memoryServer';
 import { buildTask, NOW, TODAY } from '@dev/testing/builders';
+import { ignoreNextWarning } from '@dev/testing/console';
 import { createMemoryRelayAccess } from '@dev/testing/memoryRelayAccess';
 import { createReminderDevice, type ReminderDevice } from '@dev/testing/reminderDevice';
 import { createSyncedDevice, syncDevices } from '@dev/testing/syncedDevices';
@@ -61,7 +62,7 @@ describe('the Done action without React', () => {
   });
 
   it('shows the notification again when the write fails', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    ignoreNextWarning();
     const device = await createRefreshedDevice(task);
     device.setDatabaseFault('write');
 

@@ -50,7 +50,8 @@ async function replayHistory({ timeZone, days }: RandomHistory) {
     device.setNow(`${date}T23:30`);
 
     const isResolved = isHabitDue() && status !== 'open';
-    if (isResolved && status === 'done') await setCompletion(device, { taskId: habit.id, occurrenceDate: date, done: true });
+    if (isResolved && status === 'done')
+      await setCompletion(device, { taskId: habit.id, occurrenceDate: date, done: true });
     if (isResolved && status === 'skipped') await setOccurrenceSkipped(device, habit.id, date, true);
     if (change && 'weekdays' in change) {
       weekdays = change.weekdays;
@@ -87,7 +88,11 @@ it('calculates the streaks of the day-by-day reference', () =>
   assertOnRandomHistories(async ({ device, habitLog, today }) => {
     const symbols = { done: 'x', skipped: '', open: ' ' };
     const counted = habitLog.filter(({ date, status }) => !(date === today && status === 'open'));
-    const runs = counted.map(({ status }) => symbols[status]).join('').split(' ').map((run) => run.length);
+    const runs = counted
+      .map(({ status }) => symbols[status])
+      .join('')
+      .split(' ')
+      .map((run) => run.length);
 
     const { streaks } = await loadStats(device, 'week', today);
 
@@ -96,8 +101,14 @@ it('calculates the streaks of the day-by-day reference', () =>
 
 it('calculates the progress of the day-by-day reference in each period', () =>
   assertOnRandomHistories(async ({ device, log, today }) => {
-    for (const [period, dayCount] of [['week', 7], ['month', 30], ['all', 1000]] as const) {
-      const startDate = dayjs(today).subtract(dayCount - 1, 'day').format('YYYY-MM-DD');
+    for (const [period, dayCount] of [
+      ['week', 7],
+      ['month', 30],
+      ['all', 1000],
+    ] as const) {
+      const startDate = dayjs(today)
+        .subtract(dayCount - 1, 'day')
+        .format('YYYY-MM-DD');
       const due = log.filter(({ date, status }) => date >= startDate && status !== 'skipped');
 
       const { total } = await loadStats(device, period, today);

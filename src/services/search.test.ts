@@ -25,7 +25,10 @@ it('puts each to-do in its section', async () => {
   ]);
 
   expect(sections).toMatchObject(
-    ['noDate', 'overdue', 'upcoming', 'repeating', 'completed'].map((name) => ({ section: name, todos: [{ title: name }] })),
+    ['noDate', 'overdue', 'upcoming', 'repeating', 'completed'].map((name) => ({
+      section: name,
+      todos: [{ title: name }],
+    })),
   );
 });
 
@@ -64,7 +67,12 @@ it.each([
 it('lists the task of a deleted category under Uncategorized', async () => {
   const deleted = buildCategory({ deleted: true });
   const work = buildCategory();
-  const records = [deleted, work, buildTask({ title: 'Orphan', categoryId: deleted.id }), buildTask({ categoryId: work.id })];
+  const records = [
+    deleted,
+    work,
+    buildTask({ title: 'Orphan', categoryId: deleted.id }),
+    buildTask({ categoryId: work.id }),
+  ];
 
   expect(await findTitles(records, { categoryFilter: { categoryId: null } })).toEqual(['Orphan']);
 });

@@ -21,7 +21,11 @@ it('excludes skipped occurrences', async () => {
   const task = buildTask({ recurrence: 'daily', dueDate: '2027-03-01' });
   const statuses = [1, 2, 3, 4, 5, 6, 7].map((day) => [`2027-03-0${day}`, day === 4 ? 'done' : 'skipped']);
 
-  const stats = await calculateStats([task, ...buildOccurrences(task, Object.fromEntries(statuses))], 'week', '2027-03-07');
+  const stats = await calculateStats(
+    [task, ...buildOccurrences(task, Object.fromEntries(statuses))],
+    'week',
+    '2027-03-07',
+  );
 
   expect(calculateCompletionRate(stats.total)).toBe(100);
 });

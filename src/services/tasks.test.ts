@@ -65,7 +65,10 @@ describe('saveTask', () => {
   it('stores the edited sub-task list without its empty rows', async () => {
     const [first, second, third] = buildSubtasks(task, ['A', 'B', 'C']);
     const device = await createTestDevice({ records: [task, first!, second!, third!] });
-    const added = [{ id: createId(), title: ' ' }, { id: createId(), title: 'D' }];
+    const added = [
+      { id: createId(), title: ' ' },
+      { id: createId(), title: 'D' },
+    ];
 
     await editTask(device, task.id, { subtasks: [third!, ...added, { ...first!, title: 'A2' }] });
 
@@ -79,14 +82,6 @@ describe('saveTask', () => {
     await editTask(device, task.id, { subtasks: [doneSubtask] });
 
     expect(await listTodosOn(device, TODAY)).toMatchObject([{ status: 'open' }]);
-  });
-
-  it('keeps the check-off of a task that was done today when repeat is turned on', async () => {
-    const device = await createTestDevice({ records: [{ ...task, completedAt: buildTimestamp(TODAY) }] });
-
-    await editTask(device, task.id, { recurrence: 'daily' });
-
-    expect(await listTodosOn(device, TODAY)).toMatchObject([{ status: 'done', streak: 1 }]);
   });
 });
 

@@ -1,7 +1,6 @@
 import { findRecords } from '@/db/recordRepository';
 import { listSubtasks } from '@/db/subtaskRepository';
 import { findTask, listOverdueTasks } from '@/db/taskRepository';
-import { carryOverCompletion } from '@/domain/completion';
 import { changeSchedule, endSchedule, type ScheduleClock } from '@/domain/scheduleChange';
 import {
   applySubtaskEdits,
@@ -16,6 +15,7 @@ import type { IsoDate } from '@/types/dates';
 import type { RecordChange, Task } from '@/types/records';
 
 import type { ServiceContext } from './context';
+import { carryOverChecks } from './repeatToggle';
 import { readTodoStatus } from './todoRows';
 import { type RecordWriter, writeRecords } from './writePath';
 
@@ -56,10 +56,10 @@ export function saveTask(context: ServiceContext, taskId: string, form: TaskEdit
       submitted: taskFormSchema.parse(form.submitted),
     };
     const clock = await readScheduleClock(writer, storedTask);
-    const baseTask = storedTask ?? buildEmptyTask(taskId, writer.now);
-    const task = applyTaskEdit(baseTask, edit, clock);
+    const task = applyTaskEdit(storedTask ?? buildEmptyTask(taskId, writer.now), edit, clock);
     const subtasks = applySubtaskEdits(taskId, await listSubtasks(writer.sql, taskId), edit);
-    await writer.saveRecords([{ ...task, deleted: false }, ...subtasks, ...carryOverCompletion(baseTask, task)]);
+    await writer.saveRecords([{ ...task, deleted: false }, ...subtasks]);
+    if (storedTask) await carryOverChecks(writer, storedTask);
   });
 }
 

@@ -20,7 +20,7 @@ export interface TodoSource {
 /** Most streaks are shorter than this, so their tasks need no more history. */
 const RECENT_HISTORY_DAYS = 90;
 
-export function getTodoStatus({ task, occurrenceDate }: TodoSource, history: History): TodoStatus {
+function getTodoStatus({ task, occurrenceDate }: TodoSource, history: History): TodoStatus {
   if (occurrenceDate) return getDayStatus(history, toDayNumber(occurrenceDate));
   return task.completedAt ? 'done' : 'open';
 }

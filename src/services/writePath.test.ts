@@ -4,7 +4,7 @@ import { editTask, listTodosOn } from '@dev/testing/plannerActions';
 import { createTestDevice, type TestDevice } from '@dev/testing/testDevice';
 
 import { setCompletion, setOccurrenceSkipped } from './completion';
-import { rescheduleTask } from './tasks';
+import { moveOverdueTasksToToday, rescheduleTask, stopRepeat } from './tasks';
 import { undoChanges, writeRecords } from './writePath';
 
 const task = buildTask();
@@ -84,6 +84,29 @@ describe('undoChanges', () => {
     await undoChanges(device, changes);
 
     expect(await readTask(device)).toMatchObject({ title: 'Changed', dueDate: TODAY });
+  });
+
+  it('keeps a check that followed the skip', async () => {
+    const device = await createTestDevice({ records: [{ ...task, recurrence: 'daily' }] });
+    const changes = await setOccurrenceSkipped(device, task.id, TODAY, true);
+    await setCompletion(device, { taskId: task.id, occurrenceDate: TODAY, done: true });
+
+    await undoChanges(device, changes);
+
+    expect(await listTodosOn(device, TODAY)).toMatchObject([{ status: 'done' }]);
+  });
+
+  it.each([
+    ['moving overdue tasks', 'none', moveOverdueTasksToToday],
+    ['a pause', 'daily', (device: TestDevice) => rescheduleTask(device, task.id, '2027-03-20')],
+    ['a stop', 'daily', (device: TestDevice) => stopRepeat(device, task.id)],
+  ] as const)('restores the schedule after %s', async (_name, recurrence, runAction) => {
+    const schedule = { recurrence, dueDate: '2027-03-01', previousSchedules: [], repeatEndDate: null };
+    const device = await createTestDevice({ records: [{ ...task, ...schedule }] });
+
+    await undoChanges(device, await runAction(device));
+
+    expect(await readTask(device)).toMatchObject(schedule);
   });
 
   it('reopens an occurrence that the action created', async () => {

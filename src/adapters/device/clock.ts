@@ -1,4 +1,5 @@
 import { reloadAppAsync } from 'expo';
+import { clearInitialURL } from 'expo-linking';
 import { getCalendars } from 'expo-localization';
 
 import type { Clock } from '../types';
@@ -9,7 +10,10 @@ export function createDeviceClock(): Clock {
     getNow: () => new Date(),
     // Hermes caches the UTC offset for the life of its runtime (facebook/hermes#1751).
     adoptTimeZone: () => {
-      if (getCalendars()[0].timeZone !== launchTimeZone) void reloadAppAsync('The time zone changed');
+      if (getCalendars()[0].timeZone === launchTimeZone) return;
+      // Otherwise the router opens the last link again after the reload.
+      clearInitialURL();
+      void reloadAppAsync('The time zone changed');
     },
   };
 }

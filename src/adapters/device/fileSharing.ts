@@ -4,10 +4,15 @@ import { shareAsync } from 'expo-sharing';
 
 import type { FileSharing, OutgoingFile, PickedFile } from '../fileSharing';
 
-async function shareFile({ name, mimeType, chunks }: OutgoingFile): Promise<void> {
-  // On Android the receiving app may read the file after the sheet closes, so a file stays until the next call.
-  const directory = new Directory(Paths.cache, 'shared-files');
+const directory = new Directory(Paths.cache, 'shared-files');
+
+/** On Android the receiving app may read a file after the sheet closes, so it stays until the next launch or share. */
+function deleteSharedFiles(): void {
   if (directory.exists) directory.delete();
+}
+
+async function shareFile({ name, mimeType, chunks }: OutgoingFile): Promise<void> {
+  deleteSharedFiles();
   directory.create();
 
   const file = new File(directory, name);
@@ -27,5 +32,6 @@ async function pickFile(): Promise<PickedFile | null> {
 }
 
 export function createDeviceFileSharing(): FileSharing {
+  deleteSharedFiles();
   return { shareFile, pickFile };
 }

@@ -5,11 +5,11 @@ import { CalendarHeader } from '@/components/calendar/CalendarHeader';
 import { CalendarMonth } from '@/components/calendar/CalendarMonth';
 import { DayList } from '@/components/calendar/DayList';
 import { useCalendarSelection } from '@/components/calendar/useCalendarSelection';
-import { openEditor } from '@/components/editor/editorRoute';
 import { AddButton } from '@/components/todo/AddButton';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useIsTablet } from '@/hooks/useIsTablet';
+import { openEditor } from '@/navigation/editorRoute';
 
 export default function CalendarScreen(): ReactNode {
   const isTablet = useIsTablet();

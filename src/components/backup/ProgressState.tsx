@@ -48,7 +48,7 @@ export function ProgressState({ progress: { phase, fraction }, onCancel }: Props
               <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors.primary }]} />
             </View>
             <Text variant="badge" color="secondaryText" style={styles.percent}>
-              {backupStrings.formatPercent(percent)}
+              {commonStrings.formatPercent(percent)}
             </Text>
           </>
         )}

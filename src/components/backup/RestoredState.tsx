@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { backupStrings } from '@/constants/strings/backup';
+import { shellStrings } from '@/constants/strings/shell';
 import { SPACING } from '@/constants/theme';
 import type { RestoreSummary } from '@/types/backup';
 
@@ -15,7 +16,7 @@ export function RestoredState({ summary }: { summary: RestoreSummary }): ReactNo
     <>
       <EmptyState icon="check" tone="success" title={backupStrings.doneTitle} message={backupStrings.doneMessage} />
       <EffectList summary={summary} stage="applied" />
-      <Button label={backupStrings.openToday} onPress={() => router.dismissTo('/')} style={styles.action} />
+      <Button label={shellStrings.goToToday} onPress={() => router.dismissTo('/')} style={styles.action} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import type { PickedFile } from '@/adapters/fileSharing';
 import { dumpDatabase } from '@dev/testing/backupActions';
 import { buildBackupText } from '@dev/testing/backupFiles';
 import { buildCategory, buildTask } from '@dev/testing/builders';
+import { ignoreNextWarning } from '@dev/testing/console';
 import { buildPickedFile, createMemoryFileSharing } from '@dev/testing/memoryFileSharing';
 import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
 
@@ -19,10 +20,6 @@ async function chooseFile(file: PickedFile | null) {
 async function renderWithShareSheet(shareFile: jest.Mock) {
   const fileSharing = { ...createMemoryFileSharing(), shareFile };
   await renderApp({ url: '/backup', records: [buildTask()], adapters: { fileSharing } });
-}
-
-function ignoreNextWarning() {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
 }
 
 describe('Backup', () => {

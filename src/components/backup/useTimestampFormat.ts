@@ -1,6 +1,5 @@
-import dayjs from 'dayjs';
-
 import { backupStrings } from '@/constants/strings/backup';
+import { toLocalTime } from '@/domain/clockTime';
 import { formatShortDate, formatTime } from '@/domain/dateFormat';
 import { toLocalDate } from '@/domain/dates';
 import { use24HourClock, useToday } from '@/store/deviceState';
@@ -13,6 +12,6 @@ export function useTimestampFormat(): (timestamp: Timestamp) => string {
   return (timestamp) =>
     backupStrings.formatDateAndTime(
       formatShortDate(toLocalDate(timestamp), today),
-      formatTime(dayjs(timestamp).format('HH:mm'), uses24HourClock),
+      formatTime(toLocalTime(timestamp), uses24HourClock),
     );
 }

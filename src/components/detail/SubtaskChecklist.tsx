@@ -2,29 +2,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CompletableTitle } from '@/components/todo/CompletableTitle';
+import { TodoCheckbox } from '@/components/todo/TodoCheckbox';
 import { CardList } from '@/components/ui/Card';
-import { Checkbox } from '@/components/ui/Checkbox';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { detailStrings } from '@/constants/strings/detail';
 import { SPACING } from '@/constants/theme';
-import { canCheckOff } from '@/domain/completion';
 import { useCompletion } from '@/hooks/useCompletion';
-import { useToday } from '@/store/deviceState';
 import type { Todo, TodoSubtask } from '@/types/todos';
 
 function SubtaskRow({ todo, subtask }: { todo: Todo; subtask: TodoSubtask }): ReactNode {
   const { taskId, occurrenceDate } = todo;
-  const today = useToday();
   const { isDone, toggleDone } = useCompletion({ taskId, occurrenceDate, subtaskId: subtask.id }, subtask.done);
   return (
     <View style={styles.row}>
-      <Checkbox
-        label={subtask.title}
-        colorHex={todo.category.colorHex}
-        isChecked={isDone}
-        isDisabled={!isDone && !canCheckOff(occurrenceDate, today)}
-        onToggle={toggleDone}
-      />
+      <TodoCheckbox todo={todo} label={subtask.title} isDone={isDone} toggleDone={toggleDone} />
       <View aria-hidden style={styles.title}>
         <CompletableTitle title={subtask.title} isDone={isDone} />
       </View>

@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { CompletableTitle } from '@/components/todo/CompletableTitle';
 import { StreakBadge } from '@/components/todo/StreakBadge';
-import { Checkbox } from '@/components/ui/Checkbox';
+import { TodoCheckbox } from '@/components/todo/TodoCheckbox';
 import { Chip } from '@/components/ui/Chip';
 import { dateStrings } from '@/constants/strings/dates';
 import { SPACING } from '@/constants/theme';
-import { canCheckOff } from '@/domain/completion';
 import { formatRelativeDate, formatRepeat, formatTime } from '@/domain/dateFormat';
 import { useCompletion } from '@/hooks/useCompletion';
 import type { TaskDetail } from '@/services/taskDetail';
@@ -29,14 +28,7 @@ export function TodoSummary({ task, todo }: TaskDetail): ReactNode {
   return (
     <View style={styles.summary}>
       <View style={styles.titleRow}>
-        <Checkbox
-          label={todo.title}
-          colorHex={category.colorHex}
-          isChecked={isDone}
-          isDashed={todo.status === 'skipped'}
-          isDisabled={!isDone && !canCheckOff(occurrenceDate, today)}
-          onToggle={toggleDone}
-        />
+        <TodoCheckbox todo={todo} label={todo.title} isDone={isDone} toggleDone={toggleDone} />
         <View style={styles.title}>
           <CompletableTitle title={todo.title} isDone={isDone} isHeading />
         </View>

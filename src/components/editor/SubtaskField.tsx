@@ -50,7 +50,7 @@ export function SubtaskField({ hasInitialFocus, onSubmit, onExtraLines, onRemove
                 returnKeyType="next"
                 submitBehavior="submit"
                 onSubmitEditing={onSubmit}
- style={styles.input}
+                style={styles.input}
               />
               <FieldMessage error={fieldState.error?.message} text={field.value} maxLength={MAX_TITLE_LENGTH} />
             </View>

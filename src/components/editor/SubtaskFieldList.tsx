@@ -33,6 +33,12 @@ export function SubtaskFieldList({ children }: { children: ReactNode }): ReactNo
     insert(index, subtasks, { shouldFocus: false });
   }
 
+  function moveSubtask(fromIndex: number, toIndex: number): void {
+    // The list remounts the rows that move, which would focus the last added one again.
+    setAddedId(undefined);
+    move(fromIndex, toIndex);
+  }
+
   function submitSubtask(index: number): void {
     if (getValues(`subtasks.${index}.title`).trim() === '') Keyboard.dismiss();
     else insertSubtasks(index + 1);
@@ -49,7 +55,7 @@ export function SubtaskFieldList({ children }: { children: ReactNode }): ReactNo
       <ReorderableList
         data={fields}
         keyExtractor={(field) => field.id}
-        onReorder={({ from, to }) => move(from, to)}
+        onReorder={({ from, to }) => moveSubtask(from, to)}
         {...DRAGGABLE_LIST_PROPS}
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
@@ -60,7 +66,7 @@ export function SubtaskFieldList({ children }: { children: ReactNode }): ReactNo
             index={index}
             rowCount={fields.length}
             hasInitialFocus={item.id === addedId}
-            onMove={move}
+            onMove={moveSubtask}
             onSubmit={() => submitSubtask(index)}
             onExtraLines={(titles) => insertSubtasks(index + 1, titles)}
             onRemove={() => remove(index)}
@@ -74,7 +80,11 @@ export function SubtaskFieldList({ children }: { children: ReactNode }): ReactNo
         }
         ListFooterComponent={
           <CardRow isFirst={fields.length === 0} isLast>
-            <Touchable label={editorStrings.addSubtask} onPress={() => insertSubtasks(fields.length)} style={styles.add}>
+            <Touchable
+              label={editorStrings.addSubtask}
+              onPress={() => insertSubtasks(fields.length)}
+              style={styles.add}
+            >
               <Icon name="plus" color="primary" />
               <Text variant="control" color="primary">
                 {editorStrings.addSubtask}

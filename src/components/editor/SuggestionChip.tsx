@@ -12,11 +12,14 @@ import { useEditorForm } from './useEditorForm';
 
 export function SuggestionChip(): ReactNode {
   const { control, applyChanges } = useEditorForm();
-  const [title, dueDate] = useWatch({ control, name: ['title', 'dueDate'] });
+  const [title, dueDate, recurrence] = useWatch({ control, name: ['title', 'dueDate', 'recurrence'] });
   const { clock } = useAdapters();
   const weekStart = useWeekStart();
   const uses24HourClock = use24HourClock();
-  const suggestion = buildSuggestion({ title, dueDate }, { now: clock.getNow(), weekStart, uses24HourClock });
+  const suggestion = buildSuggestion(
+    { title, dueDate, recurrence },
+    { now: clock.getNow(), weekStart, uses24HourClock },
+  );
   if (!suggestion) return null;
   return (
     <View aria-live="polite" style={styles.row}>

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildTask, TODAY } from '@dev/testing/builders';
-import { listTodosOn } from '@dev/testing/plannerActions';
+import { listTodosOn, readTaskForm } from '@dev/testing/plannerActions';
 import { advanceTime, pressControl, renderApp, typeText } from '@dev/testing/renderApp';
 
 describe('a new to-do', () => {
@@ -61,13 +61,27 @@ describe('a new to-do', () => {
     expect(screen.getByText('Added to Friday')).toBeOnTheScreen();
   });
 
+  it('ignores a category in its link that is not an id', async () => {
+    const device = await renderApp({ url: '/editor?category=work' });
+    await typeText('Title', 'Read');
+
+    await pressControl('button', 'Save');
+
+    const [todo] = await listTodosOn(device, TODAY);
+    expect((await readTaskForm(device, todo!.taskId)).categoryId).toBeNull();
+  });
+
   it('makes one sub-task of each pasted line', async () => {
     await renderApp({ url: '/editor' });
     await pressControl('button', 'Add sub-task');
 
     await typeText('Sub-task 1', 'Milk\r\nEggs\n\nBread');
 
-    expect(screen.getAllByPlaceholderText('Sub-task').map((field) => field.props.value)).toEqual(['Milk', 'Eggs', 'Bread']);
+    expect(screen.getAllByPlaceholderText('Sub-task').map((field) => field.props.value)).toEqual([
+      'Milk',
+      'Eggs',
+      'Bread',
+    ]);
   });
 
   it('adds the next sub-task on Return', async () => {
@@ -100,6 +114,16 @@ describe('a stored to-do', () => {
     await pressControl('radio', 'Daily');
 
     expect(screen.getByRole('button', { name: 'Start date, Mar 1' })).toBeOnTheScreen();
+  });
+
+  it('gets its past due date back when repeat is turned on and off again', async () => {
+    const task = buildTask({ dueDate: '2027-03-01' });
+    await renderApp({ records: [task], url: `/editor?taskId=${task.id}` });
+    await pressControl('radio', 'Daily');
+
+    await pressControl('radio', 'None');
+
+    expect(screen.getByRole('button', { name: 'Due date, Mar 1' })).toBeOnTheScreen();
   });
 
   it('explains that it no longer exists', async () => {

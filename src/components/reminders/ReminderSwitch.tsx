@@ -5,7 +5,7 @@ import { CardList } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { reminderStrings } from '@/constants/strings/reminders';
-import { LIGHT_COLORS, SPACING } from '@/constants/theme';
+import { LIGHT_COLORS, PRESSED_OPACITY, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useUpdatePreferences } from '@/hooks/useUpdatePreferences';
 import { usePreferences } from '@/store/preferences';
@@ -19,7 +19,12 @@ export function ReminderSwitch(): ReactNode {
   return (
     <CardList>
       <View style={styles.row}>
-        <Pressable accessible={false} tabIndex={-1} onPress={() => setEnabled(!isEnabled)} style={styles.label}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => setEnabled(!isEnabled)}
+          style={({ pressed }) => [styles.label, pressed && styles.pressed]}
+        >
           <IconTile icon="bell-outline" size={44} />
           <View style={styles.texts}>
             <Text variant="label">{reminderStrings.switchLabel}</Text>
@@ -44,6 +49,7 @@ export function ReminderSwitch(): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingRight: SPACING.lg },
   label: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  pressed: { opacity: PRESSED_OPACITY },
   texts: { flex: 1 },
   switch: { alignSelf: 'center' },
 });

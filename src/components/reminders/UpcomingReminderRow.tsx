@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACING } from '@/constants/theme';
 import { formatRelativeDate, formatTime } from '@/domain/dateFormat';
+import { openDetail } from '@/navigation/detailRoute';
 import { use24HourClock, useToday } from '@/store/deviceState';
 import type { Reminder } from '@/types/reminders';
 
@@ -22,11 +22,7 @@ export function UpcomingReminderRow({ reminder, isMuted }: Props): ReactNode {
   const time = formatTime(reminder.dueTime, use24HourClock());
   const label = [title, categoryName, formatRelativeDate(date, useToday()), time].filter(Boolean).join(', ');
   return (
-    <Touchable
-      label={label}
-      onPress={() => router.navigate({ pathname: '/task/[id]', params: { id: taskId, date } })}
-      style={styles.row}
-    >
+    <Touchable label={label} onPress={() => openDetail(taskId, date)} style={styles.row}>
       <ColorBar colorHex={reminder.colorHex} />
       <View style={styles.texts}>
         <Text>{title}</Text>

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
 import { reminderStrings } from '@/constants/strings/reminders';
+import { todoStrings } from '@/constants/strings/todo';
 import { SPACING } from '@/constants/theme';
 import { formatDate, formatRelativeDate, formatShortDate } from '@/domain/dateFormat';
 import { MAX_PENDING_REMINDERS } from '@/domain/reminders';
@@ -33,7 +34,7 @@ export function UpcomingReminders({ isMuted }: { isMuted: boolean }): ReactNode 
   if (reminders.length === 0) {
     return (
       <EmptyState icon="bell-ring-outline" title={reminderStrings.emptyTitle} message={reminderStrings.emptyMessage}>
-        <Button label={reminderStrings.addTodo} icon="plus" onPress={() => router.navigate('/editor')} />
+        <Button label={todoStrings.add} icon="plus" onPress={() => router.navigate('/editor')} />
       </EmptyState>
     );
   }

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { upsertRecords } from '@/db/recordRepository';
 import { RECONCILE_DELAY_MS } from '@/hooks/useReminderReconcile';
 import { reconcileReminders } from '@/services/reminders/reconcileReminders';
 import { buildTask, TODAY } from '@dev/testing/builders';
+import { ignoreNextWarning } from '@dev/testing/console';
 import { createReminderDevice } from '@dev/testing/reminderDevice';
 import { advanceTime, pressControl, renderRoutes, setAppState, typeText } from '@dev/testing/renderApp';
 import { setTimeZone } from '@dev/testing/timeZone';
@@ -16,7 +17,6 @@ async function launchApp(url: string, ...options: Parameters<typeof createRemind
   await advanceTime(RECONCILE_DELAY_MS);
   return device;
 }
-
 
 async function addTodo({ hasTime = true } = {}) {
   fireEvent.press(screen.getAllByRole('button', { name: 'Add a to-do' })[0]!);
@@ -104,7 +104,7 @@ describe('the Reminders screen', () => {
   });
 
   it('offers Retry when scheduling fails', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    ignoreNextWarning();
     const device = await createReminderDevice([task]);
     jest.spyOn(device.notifications, 'scheduleNotifications').mockRejectedValueOnce(new Error('Alarm limit reached'));
     await renderRoutes(device.adapters, '/reminders');

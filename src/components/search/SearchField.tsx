@@ -33,7 +33,12 @@ export function SearchField({ label, query, onChange }: Props): ReactNode {
         style={styles.input}
       />
       {query !== '' && (
-        <IconButton label={searchStrings.clear} icon="close-circle" color="secondaryText" onPress={() => onChange('')} />
+        <IconButton
+          label={searchStrings.clear}
+          icon="close-circle"
+          color="secondaryText"
+          onPress={() => onChange('')}
+        />
       )}
     </View>
   );

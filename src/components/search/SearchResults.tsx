@@ -31,6 +31,7 @@ export function SearchResults({ result, onLoadMore }: Props): ReactNode {
   }
   return (
     <TodoList
+      testID="search-results"
       showsDates
       scrollResetKey={`${categoryFilter?.categoryId}/${query}`}
       sections={result.sections.map(({ section, matchCount, todos }) => ({

@@ -55,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
-  rail: { gap: SPACING.md },
+  rail: { zIndex: 1, gap: SPACING.md },
   tab: { height: TAB_BAR_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
   barTab: { flex: 1, paddingTop: SPACING.xs },
   indicator: {

@@ -1,8 +1,8 @@
 import { act, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
-import { buildTask } from '@dev/testing/builders';
-import { advanceTime, pressControl, renderApp, renderRoutes } from '@dev/testing/renderApp';
+import { buildTask, NOW } from '@dev/testing/builders';
+import { advanceTime, pressControl, renderApp, renderRoutes, setAppState } from '@dev/testing/renderApp';
 import { createTestDevice } from '@dev/testing/testDevice';
 import { setTimeZone } from '@dev/testing/timeZone';
 
@@ -69,6 +69,19 @@ it('changes day within a minute of a time-zone change', async () => {
   await advanceTime(60_000);
 
   expect(screen.getByText('Thursday, March 11')).toBeOnTheScreen();
+});
+
+it.each([
+  { url: '/', expected: true },
+  { url: '/editor', expected: false },
+])('allows the restart for a new time zone on $url: $expected', async ({ url, expected }) => {
+  const adoptTimeZone = jest.fn();
+  await renderApp({ url, adapters: { clock: { getNow: () => new Date(NOW), adoptTimeZone } } });
+  adoptTimeZone.mockClear();
+
+  await setAppState('active');
+
+  expect(adoptTimeZone.mock.calls.length > 0).toBe(expected);
 });
 
 it('lets an open sheet consume the back button', async () => {

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +13,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { statsStrings } from '@/constants/strings/stats';
 import { todoStrings } from '@/constants/strings/todo';
 import { SPACING } from '@/constants/theme';
+import { openDetail } from '@/navigation/detailRoute';
 import type { Stats, TaskStreaks } from '@/services/stats';
 
 import { CategoryBars } from './CategoryBars';
@@ -24,7 +24,7 @@ function StreakRow({ taskId, title, colorHex, currentStreak, bestStreak, hasEnde
   return (
     <Touchable
       label={[title, hasEnded ? todoStrings.ended : todoStrings.formatStreak(currentStreak), bestLabel].join(', ')}
-      onPress={() => router.navigate({ pathname: '/task/[id]', params: { id: taskId } })}
+      onPress={() => openDetail(taskId)}
       style={styles.row}
     >
       <ColorBar colorHex={colorHex} />

@@ -1,8 +1,8 @@
-import { commonStrings } from '@/constants/strings/common';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { commonStrings } from '@/constants/strings/common';
 import { getConfirmationStrings } from '@/constants/strings/sync';
 import { useSyncActions } from '@/hooks/useSyncActions';
 import type { CloudProvider, ConfirmationCause } from '@/types/sync';

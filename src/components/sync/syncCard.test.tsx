@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState, type AppStateStatus, RefreshControl } from 'react-native';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { type AppStateStatus, RefreshControl } from 'react-native';
 
 import { SYNC_DEBOUNCE_MS } from '@/constants/sync';
 import { createMemoryServer, type Fault } from '@dev/syncServer/memoryServer';
 import { buildTask } from '@dev/testing/builders';
 import { createMemoryRelayAccess, type MemoryRelayOptions, TEST_ACCOUNT } from '@dev/testing/memoryRelayAccess';
-import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
+import { advanceTime, pressControl, renderApp, setAppState } from '@dev/testing/renderApp';
 
 const task = buildTask();
 const remoteBatch = { formatVersion: 1, records: [buildTask({ title: 'From the tablet' })] };
@@ -15,7 +15,6 @@ async function launchApp({
   fault = {},
   ...options
 }: MemoryRelayOptions & { url?: string; fault?: Fault } = {}) {
-  jest.mocked(AppState.addEventListener).mockClear();
   const server = createMemoryServer();
   server.setFault(fault);
   const relay = createMemoryRelayAccess({ server, ...options });
@@ -24,8 +23,8 @@ async function launchApp({
   return { server, relay, device, account: server.getAccount(TEST_ACCOUNT) };
 }
 
-async function setAppState(state: AppStateStatus) {
-  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)));
+async function changeAppStateAndSync(state: AppStateStatus) {
+  await setAppState(state);
   await advanceTime(SYNC_DEBOUNCE_MS);
   await advanceTime();
 }
@@ -67,7 +66,7 @@ describe('the sync card', () => {
     relay.setConnected(false);
     device.setNow('2027-03-12T08:00');
 
-    await setAppState('active');
+    await changeAppStateAndSync('active');
 
     expect(screen.getByText('Last synced Mar 10, 09:41')).toBeOnTheScreen();
   });
@@ -126,27 +125,27 @@ describe('Today', () => {
     const { relay } = await launchApp({ url: '/' });
     expect(relay.openSockets.size).toBe(1);
 
-    await setAppState('background');
+    await changeAppStateAndSync('background');
 
     expect(relay.openSockets.size).toBe(0);
   });
 
   it('shows a change of another device after returning to the foreground', async () => {
     const { account } = await launchApp({ url: '/' });
-    await setAppState('background');
+    await changeAppStateAndSync('background');
     account.appendBatch(remoteBatch);
 
-    await setAppState('active');
+    await changeAppStateAndSync('active');
 
     expect(screen.getByText('From the tablet')).toBeOnTheScreen();
   });
 
   it('announces that sync waits for a confirmation', async () => {
     const { account } = await launchApp({ url: '/' });
-    await setAppState('background');
+    await changeAppStateAndSync('background');
     account.emptyCloud();
 
-    await setAppState('active');
+    await changeAppStateAndSync('active');
 
     expect(screen.getByText('Sync is paused')).toBeOnTheScreen();
   });

@@ -1,8 +1,7 @@
-import { toLocalTime } from '@/domain/clockTime';
-
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/components/ui/IconTile';
 import { CLOUD_NAMES, getFailureStrings, syncStrings } from '@/constants/strings/sync';
+import { toLocalTime } from '@/domain/clockTime';
 import { formatShortDate, formatTime } from '@/domain/dateFormat';
 import { toLocalDate } from '@/domain/dates';
 import type { IsoDate, Timestamp } from '@/types/dates';

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { openEditor } from '@/components/editor/editorRoute';
 import { AddButton } from '@/components/todo/AddButton';
 import { CategoryChips } from '@/components/todo/CategoryChips';
 import { TodoList, type TodoListSection } from '@/components/todo/TodoList';
@@ -15,6 +14,7 @@ import { todoStrings } from '@/constants/strings/todo';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { countOpenTodos, type TodoGroup } from '@/domain/todos';
 import { useSettledRows } from '@/hooks/useCompletion';
+import { openEditor } from '@/navigation/editorRoute';
 import type { TodayAgenda } from '@/services/agenda';
 import { useToday } from '@/store/deviceState';
 import type { CategoryFilter } from '@/types/todos';

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildCategory, buildOccurrences, buildSubtask, buildTask, buildTimestamp, TODAY } from '@dev/testing/builders';
+import { ignoreNextWarning } from '@dev/testing/console';
 import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
 
 function listTitles() {
@@ -44,7 +45,7 @@ describe('Today', () => {
   });
 
   it('restores the checkbox and shows a message when the write fails', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    ignoreNextWarning();
     const device = await renderApp({ records: [buildTask({ title: 'Pay rent' })] });
     device.setDatabaseFault('write');
 

@@ -20,5 +20,7 @@ it('renders no other row when one is checked and moves to the end', async () => 
   await advanceTime(1000);
 
   expect(screen.getByText('2 left')).toBeOnTheScreen();
-  expect(listTitleProps().filter((props) => !propsBefore.includes(props))).toEqual([{ title: 'At 08:00', isDone: true }]);
+  expect(listTitleProps().filter((props) => !propsBefore.includes(props))).toEqual([
+    { title: 'At 08:00', isDone: true },
+  ]);
 });

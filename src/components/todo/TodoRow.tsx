@@ -1,18 +1,16 @@
 import { isEqual } from 'es-toolkit/predicate';
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Checkbox } from '@/components/ui/Checkbox';
 import { ColorBar } from '@/components/ui/ColorBar';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { todoStrings } from '@/constants/strings/todo';
 import { SPACING } from '@/constants/theme';
-import { canCheckOff } from '@/domain/completion';
 import { useColors } from '@/hooks/useColors';
 import { useCompletion } from '@/hooks/useCompletion';
+import { openDetail } from '@/navigation/detailRoute';
 import { use24HourClock, useToday } from '@/store/deviceState';
 import { useWeekStart } from '@/store/preferences';
 import type { Todo } from '@/types/todos';
@@ -20,6 +18,7 @@ import type { Todo } from '@/types/todos';
 import { CompletableTitle } from './CompletableTitle';
 import { StreakBadge } from './StreakBadge';
 import { SwipeActions } from './SwipeActions';
+import { TodoCheckbox } from './TodoCheckbox';
 import { listTodoFacts, type TodoFact } from './todoFacts';
 import { useRowActions } from './useRowActions';
 
@@ -53,23 +52,14 @@ export const TodoRow = memo(function TodoRow({ todo, showsDate }: { todo: Todo; 
     <SwipeActions rowKey={todo.key} actions={actions}>
       <View testID="todo-row" style={[styles.row, { backgroundColor: colors.surface }]}>
         <ColorBar colorHex={category.colorHex} />
-        <Checkbox
-          label={todo.title}
-          colorHex={category.colorHex}
-          isChecked={isDone}
-          isDashed={todo.status === 'skipped'}
-          isDisabled={!isDone && !canCheckOff(occurrenceDate, today)}
-          onToggle={toggleDone}
-        />
+        <TodoCheckbox todo={todo} label={todo.title} isDone={isDone} toggleDone={toggleDone} />
         <Touchable
           label={describeRow(todo, facts)}
           accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={(event) =>
             actions.find(({ name }) => name === event.nativeEvent.actionName)?.onPress()
           }
-          onPress={() =>
-            router.navigate({ pathname: '/task/[id]', params: { id: taskId, date: occurrenceDate ?? undefined } })
-          }
+          onPress={() => openDetail(taskId, occurrenceDate)}
           style={styles.content}
         >
           <View style={styles.texts}>

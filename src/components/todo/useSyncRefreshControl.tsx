@@ -9,6 +9,8 @@ export function useSyncRefreshControl(): ReactElement<RefreshControlProps> | und
   const { primary, secondaryText, surface } = useColors();
   const pullToSync = usePullToSync();
   return (
-    pullToSync && <RefreshControl {...pullToSync} tintColor={secondaryText} colors={[primary]} progressBackgroundColor={surface} />
+    pullToSync && (
+      <RefreshControl {...pullToSync} tintColor={secondaryText} colors={[primary]} progressBackgroundColor={surface} />
+    )
   );
 }

@@ -4,6 +4,7 @@ import { type ReactElement, type ReactNode, useEffect, useRef, useState } from '
 import { CardRow } from '@/components/ui/Card';
 import { useScrollPadding } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { todoStrings } from '@/constants/strings/todo';
 import { trashStrings } from '@/constants/strings/trash';
 import { COLOR_BAR_WIDTH, SPACING } from '@/constants/theme';
 import { useTrashActions } from '@/hooks/useTrash';
@@ -42,7 +43,7 @@ export function TrashList({ page, onLoadMore }: { page: TrashPage; onLoadMore: (
         renderItem={renderItem}
         keyExtractor={(todo) => todo.taskId}
         ListHeaderComponent={
-          <SectionHeader title={trashStrings.formatTodoCount(matchCount)} note={trashStrings.retention} />
+          <SectionHeader title={todoStrings.formatTodoCount(matchCount)} note={trashStrings.retention} />
         }
         contentContainerStyle={scrollPadding}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { buildCategory, buildTask, buildTimestamp } from '@dev/testing/builders';
+import { ignoreNextWarning } from '@dev/testing/console';
 import { pressControl, renderApp, typeText } from '@dev/testing/renderApp';
 
 const home = buildCategory({ name: 'Home' });
@@ -77,7 +78,7 @@ describe('Recently deleted', () => {
   });
 
   it('keeps the row and shows a message when a restore fails', async () => {
-    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    ignoreNextWarning();
     const device = await renderTrash();
     device.setDatabaseFault('write');
 

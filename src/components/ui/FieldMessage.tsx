@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { countCharacters } from '@/domain/validation';
@@ -17,6 +17,10 @@ interface Props {
 const COUNTER_THRESHOLD = 0.85;
 
 export function FieldMessage({ error, text = '', maxLength = Infinity }: Props): ReactNode {
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   const length = countCharacters(text);
   const hasCounter = length >= maxLength * COUNTER_THRESHOLD;
   if (!error && !hasCounter) return null;

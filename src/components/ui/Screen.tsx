@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_MAX_WIDTH, SCREEN_MARGIN, SPACING } from '@/constants/theme';
@@ -33,11 +34,12 @@ export function ScreenScrollView({
   children,
   refreshControl,
 }: Pick<ScrollViewProps, 'children' | 'refreshControl'>): ReactNode {
+  const padding = useScrollPadding(useKeyboardState((keyboard) => keyboard.height));
   return (
     <ScrollView
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.scrollContent, useScrollPadding()]}
+      contentContainerStyle={[styles.scrollContent, padding]}
     >
       {children}
     </ScrollView>

@@ -14,6 +14,7 @@ import { commonStrings } from '@/constants/strings/common';
 import { RADIUS, SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
+import { useSheetRegistration } from './SheetHost';
 import { Text } from './Text';
 
 interface Props {
@@ -51,6 +52,7 @@ export function Sheet({ title, message, titleAction, onClose, children }: Props)
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
+  useSheetRegistration();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -81,6 +83,8 @@ export function Sheet({ title, message, titleAction, onClose, children }: Props)
       ref={modalRef}
       onDismiss={handleDismiss}
       stackBehavior="push"
+      // Leaves horizontal swipes to a month grid or a row of chips.
+      activeOffsetY={[-8, 8]}
       topInset={insets.top + SPACING.sm}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
@@ -96,7 +100,6 @@ export function Sheet({ title, message, titleAction, onClose, children }: Props)
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}

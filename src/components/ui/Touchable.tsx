@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, PRESSED_OPACITY } from '@/constants/theme';
 
 interface Props extends Omit<PressableProps, 'style'> {
   /** The accessible name. */
@@ -23,6 +23,6 @@ export function Touchable({ label, role = 'button', style, ...props }: Props): R
 
 const styles = StyleSheet.create({
   target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: 0.45 },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { commonStrings } from '@/constants/strings/common';
 import { wallpaperStrings } from '@/constants/strings/wallpaper';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { DIM_STEP_PERCENT, MAX_DIM_PERCENT } from '@/constants/wallpaper';
@@ -14,7 +15,7 @@ const VALUE_WIDTH = 38;
 export function DimSlider({ percent, onChange }: { percent: number; onChange: (percent: number) => void }): ReactNode {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
-  const valueText = wallpaperStrings.formatPercent(percent);
+  const valueText = commonStrings.formatPercent(percent);
   return (
     <View style={styles.row}>
       <Text aria-hidden variant="control">

@@ -20,7 +20,7 @@ export function PermissionDenied({ onOpenSettings, onDismiss }: Props): ReactNod
         message={wallpaperStrings.deniedMessage}
       >
         <Button label={commonStrings.openSettings} onPress={onOpenSettings} />
-        <Button label={wallpaperStrings.notNow} variant="secondary" onPress={onDismiss} />
+        <Button label={commonStrings.notNow} variant="secondary" onPress={onDismiss} />
       </EmptyState>
     </ScreenScrollView>
   );

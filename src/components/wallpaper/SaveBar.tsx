@@ -1,13 +1,13 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { openEditor } from '@/components/editor/editorRoute';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { commonStrings } from '@/constants/strings/common';
 import { wallpaperStrings } from '@/constants/strings/wallpaper';
 import { SPACING } from '@/constants/theme';
 import type { WallpaperMaker, WallpaperStatus } from '@/hooks/useWallpaperMaker';
+import { openEditor } from '@/navigation/editorRoute';
 import type { WallpaperContent } from '@/types/wallpaper';
 
 const BUSY_LABELS: Partial<Record<WallpaperStatus, string>> = {

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import type { DataRecord } from '@/types/records';
 import { buildCategory, buildTask, buildTimestamp, TODAY } from '@dev/testing/builders';
+import { ignoreNextWarning } from '@dev/testing/console';
 import { createMemoryPhotoLibrary } from '@dev/testing/memoryPhotoLibrary';
 import { advanceTime, pressControl, renderApp, renderRoutes, setAppState } from '@dev/testing/renderApp';
 
@@ -29,11 +30,6 @@ async function emitPhotoEvent(eventName: 'display' | 'error') {
 async function choosePhoto(buttonName = 'Choose photo') {
   await pressControl('button', buttonName);
   await emitPhotoEvent('display');
-}
-
-
-function silenceWarning() {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
 }
 
 describe('Wallpaper preview', () => {
@@ -104,7 +100,7 @@ describe('Wallpaper photo', () => {
   });
 
   it('keeps the previous photo when the new choice cannot be stored', async () => {
-    silenceWarning();
+    ignoreNextWarning();
     const { photoLibrary, device } = await openMaker();
     await choosePhoto();
     device.setDatabaseFault('write');
@@ -126,7 +122,7 @@ describe('Wallpaper photo', () => {
   });
 
   it('reports an unreadable photo and keeps the previous one', async () => {
-    silenceWarning();
+    ignoreNextWarning();
     const { photoLibrary } = await openMaker();
     await choosePhoto();
     jest.spyOn(photoLibrary, 'cropPhoto').mockRejectedValue(new Error('Decoding failed'));
@@ -187,7 +183,7 @@ describe('Wallpaper saving', () => {
   });
 
   it('saves on Retry after a failure', async () => {
-    silenceWarning();
+    ignoreNextWarning();
     const { photoLibrary } = await openMaker();
     jest.spyOn(photoLibrary, 'saveViewImage').mockRejectedValueOnce(new Error('No space left on device'));
     await pressControl('button', 'Save to Photos');
@@ -199,7 +195,6 @@ describe('Wallpaper saving', () => {
 });
 
 describe('Wallpaper permission denied', () => {
-
   async function denySave() {
     const { photoLibrary } = await openMaker();
     photoLibrary.isSavePermitted = false;

@@ -17,7 +17,6 @@ async function launchApp() {
   return device;
 }
 
-
 describe('the widget snapshot', () => {
   it('is written after launch', async () => {
     const device = await launchApp();

@@ -54,7 +54,6 @@ export const backupStrings = {
   noChangeMessage: 'You already have everything in this backup, or a newer version of it.',
   doneTitle: 'Backup restored',
   doneMessage: 'Here is what changed.',
-  openToday: 'Go to Today',
 
   failures: {
     empty: {
@@ -105,5 +104,4 @@ export const backupStrings = {
   formatFailure: (message: string): string => `${message} Nothing was changed.`,
   formatBackupDate: (dateAndTime: string): string => `Backup from ${dateAndTime}`,
   formatDateAndTime: (date: string, time: string): string => `${date} at ${time}`,
-  formatPercent: (percent: number): string => `${percent}%`,
 } as const;

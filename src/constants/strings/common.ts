@@ -15,6 +15,7 @@ export const commonStrings = {
   moveDown: 'Move down',
   moveUp: 'Move up',
   none: 'None',
+  notNow: 'Not now',
   openSettings: 'Open Settings',
   retry: 'Retry',
   save: 'Save',
@@ -23,6 +24,7 @@ export const commonStrings = {
   readFailed: 'Couldn’t refresh this screen.',
   writeFailed: 'Couldn’t save that change. Please try again.',
   formSaveFailed: 'Couldn’t save. What you typed is still here, so please try again.',
+  formatPercent: (percent: number): string => `${percent}%`,
   formatReorder: (name: string): string => `Reorder ${name}`,
   formatPortion: (part: number, total: number): string =>
     `${part.toLocaleString('en-US')} of ${total.toLocaleString('en-US')}`,

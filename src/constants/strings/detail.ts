@@ -1,3 +1,7 @@
+import { TOMBSTONE_RETENTION_DAYS } from '../limits';
+
+const RESTORE_HINT = `You can restore it from Recently deleted for ${TOMBSTONE_RETENTION_DAYS} days.`;
+
 export const detailStrings = {
   subtasks: 'Sub-tasks',
   history: 'History',
@@ -25,9 +29,8 @@ export const detailStrings = {
   repeatAgain: 'Repeat again',
   deleteTodo: 'Delete to-do',
   deleteTitle: 'Delete this to-do?',
-  deleteMessage: 'You can restore it from Recently deleted for 30 days.',
-  deleteRepeatingMessage:
-    'Its history leaves Calendar and Stats too. You can restore it from Recently deleted for 30 days.',
+  deleteMessage: RESTORE_HINT,
+  deleteRepeatingMessage: `Its history leaves Calendar and Stats too. ${RESTORE_HINT}`,
   linkFailed: 'No app on this device can open that link.',
   missingTitle: 'This to-do is gone',
   missingMessage: 'It was deleted, here or on another device.',

@@ -25,7 +25,6 @@ export const reminderStrings = {
   settingsFailed: 'Couldn’t reach your device’s notification settings.',
   emptyTitle: 'No upcoming reminders',
   emptyMessage: 'Give a to-do a time and its reminder shows up here.',
-  addTodo: 'Add a to-do',
   offTitle: 'Reminders are off',
   offMessage: 'Your to-dos keep their times, and this device stays quiet.',
   doneFailed: 'Couldn’t mark this as done. Please try again.',

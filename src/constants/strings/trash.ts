@@ -12,7 +12,6 @@ export const trashStrings = {
   eraseAll: 'Erase all',
   restoreAll: 'Restore all',
   eraseMessage: 'Sub-tasks and history are erased too, on all your devices. This can’t be undone.',
-  formatTodoCount: (count: number): string => formatCount(count, 'to-do'),
   formatMenuTitle: (count: number): string => `${formatCount(count, 'to-do')} in this list`,
   formatDaysLeft: (dayCount: number): string =>
     dayCount > 0 ? `${formatCount(dayCount, 'day')} left` : 'About to be erased',

@@ -20,7 +20,6 @@ export const wallpaperStrings = {
   saveFailedMessage: 'Your storage may be full.',
   deniedTitle: 'Dayhue can’t save to your photos',
   deniedMessage: 'Allow photo access in Settings to save your wallpaper. Your photos stay private.',
-  notNow: 'Not now',
   savedTitle: 'Saved to Photos',
   savedMessage: 'To put it on your lock screen:',
   savedNote: 'A wallpaper is a still picture. Make a new one when your list changes.',
@@ -31,6 +30,5 @@ export const wallpaperStrings = {
     'Choose Lock screen.',
   ],
   formatOverflow: (count: number): string => `+${count.toLocaleString('en-US')} more`,
-  formatPercent: (percent: number): string => `${percent}%`,
   formatPreviewLabel: (lines: readonly string[]): string => `Wallpaper preview: ${lines.join(', ')}`,
 } as const;

@@ -4,7 +4,7 @@ import type { DataRecord, RecordType } from '@/types/records';
 import type { SyncRecord } from '@/types/sync';
 
 import { mergeVersions } from '../merge';
-import { countDaysUntilPurge, renewRecord, reviveRecord } from '../trash';
+import { countDaysUntilPurge, isRenewalOf, renewRecord, reviveRecord } from '../trash';
 import { listChangedFields } from '../versions';
 
 /** The state of a record after the restore, which its children inherit. `erased` is a deletion marker. */
@@ -50,9 +50,10 @@ function resolveVersion({ fileRecord, stored, parentState, now }: RestoreInput):
   if (fileRecord.deleted || parentState === 'deleted' || getLiveRecord(merged)) return merged;
 
   if (COUNT_KEYS[fileRecord.type] === 'history') {
-    // A marker keeps the revision that it replaced. The file's own revision was purged with its parent, and any
-    // other revision is a later change by the user.
-    return merged.revisionId === fileRecord.revisionId ? renewRecord(fileRecord) : merged;
+    // A marker keeps the version that it replaced. The file's own version was purged with its parent, and any
+    // other is a later change by the user.
+    const wasPurged = merged.type === 'deletionMarker' && isRenewalOf(merged, fileRecord);
+    return wasPurged ? renewRecord({ ...fileRecord, updatedAt: merged.updatedAt }) : merged;
   }
   return reviveRecord(merged.type === 'deletionMarker' ? fileRecord : merged, merged.updatedAt, now);
 }

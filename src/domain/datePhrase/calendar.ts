@@ -1,7 +1,7 @@
 import dayjs, { type Dayjs } from 'dayjs';
 
-import { addDays, DAYS_PER_WEEK, getStartOfWeek } from '@/domain/dates';
-import type { ClockTime, IsoDate, Weekday } from '@/types/dates';
+import { addDays, DAYS_PER_WEEK, getStartOfWeek, toLocalDate } from '@/domain/dates';
+import type { IsoDate, Weekday } from '@/types/dates';
 
 import type { DatePhraseOptions } from './types';
 
@@ -11,38 +11,25 @@ const MAX_PAST_DAYS = 31;
 /** The longest gap in years between two occurrences of February 29. */
 const MAX_LEAP_YEAR_GAP = 8;
 
-function padNumber(value: number): string {
-  return value < 10 ? `0${value}` : `${value}`;
-}
-
-/** Equivalent to `toLocalDate`, whose `Dayjs.format` call would add about 50% to the time of a parse. */
-export function formatDate(date: Date): IsoDate {
-  return `${date.getFullYear()}-${padNumber(date.getMonth() + 1)}-${padNumber(date.getDate())}`;
-}
-
-export function formatTime(hour: number, minute: number): ClockTime {
-  return `${padNumber(hour)}:${padNumber(minute)}`;
-}
-
 /** Returns the number of days, 0 to 6, from `startWeekday` forward to `endWeekday`. */
 export function countDaysBetweenWeekdays(startWeekday: Weekday, endWeekday: Weekday): number {
   return (endWeekday - startWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 }
 
 export function findWeekdayOfNextWeek(weekday: Weekday, { now, weekStart }: DatePhraseOptions): IsoDate {
-  const startOfWeek = getStartOfWeek(formatDate(now), weekStart);
+  const startOfWeek = getStartOfWeek(toLocalDate(now), weekStart);
   return addDays(startOfWeek, DAYS_PER_WEEK + countDaysBetweenWeekdays(weekStart, weekday));
 }
 
 /** Returns null when the date does not exist. `month` is 1-based. */
 export function buildDate(year: number, month: number, day: number): IsoDate | null {
   const date = new Date(year, month - 1, day);
-  return date.getMonth() === month - 1 && date.getDate() === day ? formatDate(date) : null;
+  return date.getMonth() === month - 1 && date.getDate() === day ? toLocalDate(date) : null;
 }
 
 /** Returns the first date with `month` and `day` that is at most `MAX_PAST_DAYS` before today, or null. */
 export function findDateWithoutYear(month: number, day: number, now: Date): IsoDate | null {
-  const earliestDate = addDays(formatDate(now), -MAX_PAST_DAYS);
+  const earliestDate = addDays(toLocalDate(now), -MAX_PAST_DAYS);
   const firstYear = Number(earliestDate.slice(0, 4));
   for (let year = firstYear; year <= firstYear + MAX_LEAP_YEAR_GAP; year += 1) {
     const date = buildDate(year, month, day);

@@ -1,7 +1,8 @@
-import { addDays, DAYS_PER_WEEK, getWeekday } from '@/domain/dates';
+import { buildClockTime, toLocalTime } from '@/domain/clockTime';
+import { addDays, DAYS_PER_WEEK, getWeekday, toLocalDate } from '@/domain/dates';
 import type { ClockTime, IsoDate, Weekday } from '@/types/dates';
 
-import { countDaysBetweenWeekdays, formatDate, formatTime } from './calendar';
+import { countDaysBetweenWeekdays } from './calendar';
 import { applyMeridiem } from './matchers/time';
 import type { DatePhrase, ScheduleFields } from './types';
 
@@ -11,22 +12,22 @@ const NIGHT_END_HOUR = 5;
 function resolveTime({ time, dayPart, date, weekday, repeat }: ScheduleFields): ClockTime | null {
   if (!time) return null;
   if (time.hour === 24) return date || weekday || repeat ? '23:59' : '00:00';
-  if (!time.isMeridiemInferred || !dayPart) return formatTime(time.hour, time.minute);
+  if (!time.isMeridiemInferred || !dayPart) return buildClockTime(time.hour, time.minute);
 
   const isAm = dayPart === 'morning' || (dayPart === 'night' && time.hour % 12 < NIGHT_END_HOUR);
-  return formatTime(applyMeridiem(time.hour, isAm ? 'am' : 'pm'), time.minute);
+  return buildClockTime(applyMeridiem(time.hour, isAm ? 'am' : 'pm'), time.minute);
 }
 
 /** Returns the next date on `weekday`. Today counts unless `time` has passed. */
 function findUpcomingWeekday(weekday: Weekday, time: ClockTime | null, now: Date): IsoDate {
-  const today = formatDate(now);
+  const today = toLocalDate(now);
   const dayCount = countDaysBetweenWeekdays(getWeekday(today), weekday);
-  const hasPassed = dayCount === 0 && time !== null && time < formatTime(now.getHours(), now.getMinutes());
+  const hasPassed = dayCount === 0 && time !== null && time < toLocalTime(now);
   return addDays(today, hasPassed ? DAYS_PER_WEEK : dayCount);
 }
 
 function resolveDate({ date, weekday, dayPart }: ScheduleFields, time: ClockTime | null, now: Date): IsoDate | null {
-  const isAfterMidnight = dayPart === 'night' && time !== null && time < formatTime(NIGHT_END_HOUR, 0);
+  const isAfterMidnight = dayPart === 'night' && time !== null && time < buildClockTime(NIGHT_END_HOUR, 0);
   const namedDate = date ?? (weekday ? findUpcomingWeekday(weekday, isAfterMidnight ? null : time, now) : null);
   return namedDate && isAfterMidnight ? addDays(namedDate, 1) : namedDate;
 }
@@ -42,5 +43,5 @@ export function resolvePhrase(fields: ScheduleFields, title: string, now: Date):
 
   const { recurrence, weekdays } = fields.repeat;
   const needsWeekday = recurrence === 'weekly' && weekdays.length === 0;
-  return { date, time, title, recurrence, weekdays: needsWeekday ? [getWeekday(date ?? formatDate(now))] : weekdays };
+  return { date, time, title, recurrence, weekdays: needsWeekday ? [getWeekday(date ?? toLocalDate(now))] : weekdays };
 }

@@ -67,6 +67,18 @@ describe('restoring a backup', () => {
     expect(await listTodosOn(device, TODAY)).toMatchObject([RESTORED_ROW]);
   });
 
+  it('revives the history of a task that was restored and erased again', async () => {
+    const device = await createTestDevice({ records });
+
+    for (let round = 0; round < 2; round++) {
+      await deleteTask(device, habit.id);
+      await eraseTasks(device, [habit.id]);
+      await restoreFromFile(device, file);
+    }
+
+    expect(await listTodosOn(device, TODAY)).toMatchObject([RESTORED_ROW]);
+  });
+
   it('keeps a newer edit', async () => {
     const device = await createTestDevice({ records });
     await editTask(device, habit.id, { title: 'Yoga' });

@@ -1,9 +1,7 @@
-import type { DataRecord } from '@/types/records';
-import { createMemoryServer } from '@dev/syncServer/memoryServer';
 import { exportToFile, restoreFromFile } from '@dev/testing/backupActions';
 import { buildOccurrences, buildSubtask, buildTask, TODAY } from '@dev/testing/builders';
 import { editTask, listTodosOn } from '@dev/testing/plannerActions';
-import { createSyncedDevice, syncDevices } from '@dev/testing/syncedDevices';
+import { createSyncedDevice, createSyncedPair, syncDevices } from '@dev/testing/syncedDevices';
 
 import { readBackup } from './readBackup';
 import { restoreBackup } from './restoreBackup';
@@ -15,18 +13,10 @@ const habit = buildTask({ recurrence: 'daily' });
 const habitRecords = [habit, buildSubtask(habit, { title: 'Neck' }), ...buildOccurrences(habit, { [TODAY]: 'done' })];
 const HABIT_ROW = { status: 'done', subtasks: [{ title: 'Neck' }] };
 
-async function createDevices(records: DataRecord[]) {
-  const server = createMemoryServer();
-  const phone = await createSyncedDevice(server, { records });
-  const tablet = await createSyncedDevice(server);
-  await syncDevices(phone, tablet);
-  return { server, phone, tablet };
-}
-
 describe('a restored backup', () => {
   it('brings 3 deleted tasks back on every device', async () => {
     const tasks = [buildTask(), buildTask(), buildTask()];
-    const { phone, tablet } = await createDevices(tasks);
+    const { phone, tablet } = await createSyncedPair({ records: tasks });
     const file = await exportToFile(phone);
     for (const task of tasks) await deleteTask(phone, task.id);
     await syncDevices(phone, tablet);
@@ -39,7 +29,7 @@ describe('a restored backup', () => {
   });
 
   it('revives a task that is erased in the cloud, on a device that has not synced yet', async () => {
-    const { server, phone } = await createDevices(habitRecords);
+    const { server, phone } = await createSyncedPair({ records: habitRecords });
     const file = await exportToFile(phone);
     await deleteTask(phone, habit.id);
     await eraseTasks(phone, [habit.id]);
@@ -53,7 +43,7 @@ describe('a restored backup', () => {
   });
 
   it('does not overwrite a newer copy in the cloud when no sync precedes it', async () => {
-    const { server, phone } = await createDevices(habitRecords);
+    const { server, phone } = await createSyncedPair({ records: habitRecords });
     const backup = await readBackup(await exportToFile(phone));
     await editTask(phone, habit.id, { title: 'Yoga' });
     await syncDevices(phone);
@@ -68,7 +58,7 @@ describe('a restored backup', () => {
 
 describe('a to-do restored from Recently deleted', () => {
   it('keeps its sub-tasks and history when another device purges it before the restore arrives', async () => {
-    const { phone, tablet } = await createDevices(habitRecords);
+    const { phone, tablet } = await createSyncedPair({ records: habitRecords });
     await deleteTask(phone, habit.id);
     await syncDevices(phone, tablet);
     phone.setNow('2027-04-08T12:00');

@@ -1,7 +1,7 @@
 import { listCategoryLabels } from '@/db/categoryRepository';
 import { readHistories } from '@/db/occurrenceRepository';
 import { listTasksById, listTimedRepeatingTasks, listTimedTasksAfter } from '@/db/reminderRepository';
-import { toLocalTime } from '@/domain/alertTime';
+import { toLocalTime } from '@/domain/clockTime';
 import { ALL_DATES, getEarlierDate, toLocalDate } from '@/domain/dates';
 import {
   derivePendingReminders,

@@ -13,7 +13,9 @@ describe.each([
   ['new weekdays', (device: SyncedDevice) => editTask(device, habit.id, { recurrence: 'weekly', weekdays: [1] })],
 ])('a check on one device and %s on another', (_name, changeSchedule) => {
   async function syncConflict() {
-    const { phone, tablet } = await createSyncedPair({ records: [habit, ...buildOccurrences(habit, { '2027-03-09': 'done' })] });
+    const { phone, tablet } = await createSyncedPair({
+      records: [habit, ...buildOccurrences(habit, { '2027-03-09': 'done' })],
+    });
     await setCompletion(phone, { taskId: habit.id, occurrenceDate: TODAY, done: true });
     await changeSchedule(tablet);
     await syncDevices(phone, tablet, phone);

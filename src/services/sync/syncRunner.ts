@@ -8,6 +8,7 @@ import { toLocalDate } from '@/domain/dates';
 import { SyncError } from '@/domain/syncFailure';
 import type { IsoDate } from '@/types/dates';
 
+import { restoreCheckedDays } from './scheduleRepair';
 import type { ServiceContext } from '../context';
 import { purgeExpiredTombstones } from '../purge';
 import { pullChanges } from './pull';
@@ -40,6 +41,7 @@ function createSyncRunner(context: ServiceContext): SyncRunner {
   const mutex = new Mutex();
   let queuedSync: Promise<void> | null = null;
   let confirmedEpoch: string | null = null;
+  let lastRepairedSince: string | null = null;
   let lastPurgeDate: IsoDate | null = null;
 
   async function purgeOncePerDay(): Promise<void> {
@@ -48,8 +50,15 @@ function createSyncRunner(context: ServiceContext): SyncRunner {
     lastPurgeDate = today;
   }
 
+  async function repairOncePerCursor(): Promise<void> {
+    const since = (await database.runRead(readSyncCursor))?.since ?? null;
+    if (since !== lastRepairedSince) await restoreCheckedDays(context);
+    lastRepairedSince = since;
+  }
+
   async function exchangeChanges(): Promise<void> {
     const epoch = await pullChanges(context, confirmedEpoch);
+    await repairOncePerCursor();
     await purgeOncePerDay();
     await pushChanges(context, epoch);
     await database.runWrite((sql) => writeLastSyncTime(sql, adapters.clock.getNow().toISOString()));

@@ -1,4 +1,4 @@
-import { buildDate, findDateWithoutMonth, findDateWithoutYear } from '../calendar';
+import { buildDate, findDateWithoutMonth, findDateWithoutYear, MONTHS_PER_YEAR } from '../calendar';
 import { getJoinedWord, skipWord } from '../tokens';
 import type { DatePhraseOptions, Match, Matcher, MatchForm, Token } from '../types';
 import { DIGITS, MONTHS, ORDINALS, parseOrdinal } from '../vocabulary';
@@ -10,7 +10,6 @@ const YEAR_FIRST_PATTERN = /^([12]\d{3})[-/](\d{1,2})[-/](\d{1,2})$/;
 const YEAR_PATTERN = /^(?:19|20)\d{2}$/;
 /** The POSIX convention: two-digit years from 69 on are in the 20th century. */
 const CENTURY_PIVOT = 69;
-const MONTHS_PER_YEAR = 12;
 const DATE_SEPARATORS = ['.', ',', '.,'];
 
 interface MonthAndDay {

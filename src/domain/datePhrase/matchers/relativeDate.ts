@@ -1,7 +1,7 @@
-import { addDays, addMonths, DAYS_PER_WEEK } from '@/domain/dates';
+import { addDays, addMonths, DAYS_PER_WEEK, toLocalDate } from '@/domain/dates';
 import type { IsoDate } from '@/types/dates';
 
-import { formatDate, MONTHS_PER_YEAR } from '../calendar';
+import { MONTHS_PER_YEAR } from '../calendar';
 import { getJoinedWord } from '../tokens';
 import type { DatePhraseOptions, Match, Matcher, Token } from '../types';
 import { CARDINAL_FIRST_WORDS, createWordSet, isDayPart, parseCardinal } from '../vocabulary';
@@ -20,17 +20,17 @@ function addUnits(date: IsoDate, count: number, unit: string): IsoDate {
 
 /** Matches "today", "tonight", "this evening", "tomorrow" and "the day after tomorrow". */
 function matchRelativeDay(word: string, tokens: Token[], index: number, { now }: DatePhraseOptions): Match | null {
-  if (word === 'today') return { endIndex: index + 1, form: 'adverb', fields: { date: formatDate(now) } };
+  if (word === 'today') return { endIndex: index + 1, form: 'adverb', fields: { date: toLocalDate(now) } };
   if (TOMORROW_WORDS.has(word)) {
-    return { endIndex: index + 1, form: 'adverb', fields: { date: addDays(formatDate(now), 1) } };
+    return { endIndex: index + 1, form: 'adverb', fields: { date: addDays(toLocalDate(now), 1) } };
   }
   if (TONIGHT_WORDS.has(word)) {
-    return { endIndex: index + 1, form: 'adverb', fields: { date: formatDate(now), dayPart: 'night' } };
+    return { endIndex: index + 1, form: 'adverb', fields: { date: toLocalDate(now), dayPart: 'night' } };
   }
   if (word === 'this') {
     const dayPart = getJoinedWord(tokens, index + 1);
     if (!isDayPart(dayPart)) return null;
-    return { endIndex: index + 2, form: 'adverb', fields: { date: formatDate(now), dayPart } };
+    return { endIndex: index + 2, form: 'adverb', fields: { date: toLocalDate(now), dayPart } };
   }
 
   const dayIndex = word === 'the' ? index + 1 : index;
@@ -39,7 +39,7 @@ function matchRelativeDay(word: string, tokens: Token[], index: number, { now }:
     getJoinedWord(tokens, dayIndex + 1) === 'after' &&
     TOMORROW_WORDS.has(getJoinedWord(tokens, dayIndex + 2));
   if (!isDayAfterTomorrow) return null;
-  return { endIndex: dayIndex + 3, form: 'plain', fields: { date: addDays(formatDate(now), 2) } };
+  return { endIndex: dayIndex + 3, form: 'plain', fields: { date: addDays(toLocalDate(now), 2) } };
 }
 
 /** Matches "in 3 days", "in a week", "in 2 days' time" and "two months from now". */
@@ -59,7 +59,7 @@ function matchDateOffset(word: string, tokens: Token[], index: number, { now }: 
 
   const hasTimeWord = getJoinedWord(tokens, unitIndex + 1, APOSTROPHES) === 'time';
   const endIndex = unitIndex + 1 + (hasSuffix ? 2 : 0) + (hasTimeWord ? 1 : 0);
-  return { endIndex, form: 'adverb', fields: { date: addUnits(formatDate(now), count, unit) } };
+  return { endIndex, form: 'adverb', fields: { date: addUnits(toLocalDate(now), count, unit) } };
 }
 
 export const RELATIVE_DATE_MATCHERS: Matcher[] = [

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import type { EditorOrigin } from '@/domain/saveDestination';
-import { parseDateParameter } from '@/domain/validation';
+import { parseDateParameter, parseIdParameter } from '@/domain/validation';
 import type { IsoDate } from '@/types/dates';
 
 export type EditorParameters = {
@@ -24,6 +24,6 @@ export function parseEditorOrigin({ from, date, category }: EditorParameters, to
   return {
     screen: from === 'calendar' ? 'calendar' : 'today',
     date: parseDateParameter(date) ?? today,
-    categoryFilter: category ? { categoryId: category === UNCATEGORIZED_PARAMETER ? null : category } : undefined,
+    categoryFilter: category ? { categoryId: parseIdParameter(category) } : undefined,
   };
 }

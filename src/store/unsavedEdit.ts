@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** Whether the Editor holds changes that are not saved. */
+export const useUnsavedEdit = create(() => ({ hasUnsavedEdit: false }));
