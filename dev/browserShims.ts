@@ -7,14 +7,10 @@ const STYLES = `
   /* A multi-line input grows with its text on a phone. */
   textarea { field-sizing: content; }
   input:focus, textarea:focus { outline: none; }
-  /* A switch has the size of the iOS control, and its thumb stays white when it is on. */
-  div:has(> input[role='switch']) { width: 51px !important; height: 31px !important; }
-  div:has(> input[role='switch']) > div:first-child { height: 100% !important; border-radius: 16px !important; }
-  div:has(+ input[role='switch']) {
-    top: 2px; left: 2px !important; width: 27px !important; height: 27px !important;
-    margin: 0 !important; background: #fff !important;
-  }
-  div:has(+ input[role='switch']:checked) { left: 22px !important; }
+  /* A switch has the shape of the iOS control, and its thumb stays white when it is on. */
+  [data-testid="switch"] { zoom: 1.4; }
+  [data-testid="switch"] > :nth-child(1) { height: 100% !important; }
+  [data-testid="switch"] > :nth-child(2) { scale: 0.85; background: #fff !important; }
 `;
 
 const MAX_TAP_DISTANCE = 10;

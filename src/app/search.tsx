@@ -1,3 +1,4 @@
+import { INITIAL_SEARCH } from '@/constants/search';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,17 +11,11 @@ import { useSearchResult } from '@/hooks/queries';
 import { useSettledRows } from '@/hooks/useCompletion';
 import type { SearchRequest } from '@/services/search';
 
-const INITIAL_ROW_LIMIT = 25;
-
 export default function AllTodosScreen(): ReactNode {
-  const [search, setSearch] = useState<Omit<SearchRequest, 'today'>>({
-    query: '',
-    categoryFilter: undefined,
-    limit: INITIAL_ROW_LIMIT,
-  });
+  const [search, setSearch] = useState<Omit<SearchRequest, 'today'>>(INITIAL_SEARCH);
   const result = useSettledRows(useSearchResult(search));
   const changeSearch = (changes: Partial<SearchRequest>): void =>
-    setSearch((current) => ({ ...current, limit: INITIAL_ROW_LIMIT, ...changes }));
+    setSearch((current) => ({ ...current, limit: INITIAL_SEARCH.limit, ...changes }));
 
   return (
     <Screen>

@@ -23,15 +23,18 @@ export function countProgressByCategory(
 }
 
 /** Counts the completed non-repeating tasks of each due date in `range`. */
-export function countCompletionsByDate(
+export async function countCompletionsByDate(
   sql: SqlConnection,
   { startDate, endDate }: DateRange,
-): Promise<{ dueDate: IsoDate; doneCount: number }[]> {
-  return sql.queryRows(
-    `SELECT dueDate, count(completedAt) AS doneCount FROM task
-     WHERE ${IS_NON_REPEATING} AND dueDate BETWEEN ? AND ? GROUP BY dueDate HAVING doneCount > 0`,
+): Promise<Record<IsoDate, number>> {
+  const [row] = await sql.queryRows<{ counts: string }>(
+    `SELECT json_group_object(dueDate, doneCount) AS counts FROM (
+       SELECT dueDate, count(completedAt) AS doneCount FROM task
+       WHERE ${IS_NON_REPEATING} AND dueDate BETWEEN ? AND ? GROUP BY dueDate HAVING doneCount > 0
+     )`,
     [startDate, endDate],
   );
+  return JSON.parse(row?.counts ?? '{}') as Record<IsoDate, number>;
 }
 
 export async function hasAnyCompletion(sql: SqlConnection): Promise<boolean> {

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
 
@@ -16,8 +17,13 @@ const SUGGESTED_COLORS = (
   ['Blue', 'Green', 'Orange', 'Violet', 'Pink', 'Teal', 'Gold', 'Red', 'Sky', 'Lime', 'Brown', 'Slate'] as const
 ).map((name) => PALETTE[name]);
 
+/** A month grid asks for the same few pairs of colors hundreds of times. */
+const getContrastCalculator = memoize((firstColor: string) =>
+  memoize((secondColor: string) => colord(firstColor).contrast(secondColor)),
+);
+
 export function calculateContrast(firstColor: string, secondColor: string): number {
-  return colord(firstColor).contrast(secondColor);
+  return getContrastCalculator(firstColor)(secondColor);
 }
 
 /** Returns the color of a check mark on `fillColor`. */

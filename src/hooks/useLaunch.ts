@@ -2,7 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 
@@ -15,7 +15,7 @@ import { refreshDeviceState, useDeviceState } from '@/store/deviceState';
 import { usePreferences } from '@/store/preferences';
 import { showSnackbar } from '@/store/snackbar';
 
-import { buildTodayQuery } from './queries';
+import { buildTodayQuery } from './queryOptions';
 import { refreshLocalQueries } from './useLocalQuery';
 import { useAdapters } from './useServices';
 
@@ -23,6 +23,9 @@ export type LaunchState =
   | { status: 'loading' }
   | { status: 'failed'; isNewerDatabase: boolean }
   | { status: 'ready'; context: ServiceContext; queryClient: QueryClient };
+
+// By default React Query waits for a timer before it renders a result, which costs up to a frame.
+notifyManager.setScheduler((notifyObservers) => void Promise.resolve().then(notifyObservers));
 
 async function loadData(adapters: Adapters): Promise<LaunchState> {
   refreshDeviceState(adapters);

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { keepPreviousData, type QueryClient, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
@@ -21,13 +22,17 @@ export function waitForLocalQueries(queryClient: QueryClient): Promise<void> {
 
 /**
  * Returns `undefined` until the first result, and the previous result while a new key loads.
- * A screen that is not focused reads nothing. A failed first read reaches the error screen.
+ * A screen that is not focused reads only once, if it was preloaded. A failed first read reaches the error screen.
  */
 export function useLocalQuery<Data>(options: UseQueryOptions<Data>): Data | undefined {
-  return useQuery({
+  const isFocused = useIsFocused();
+  const [isPreloading, setIsPreloading] = useState(!isFocused);
+  const { data } = useQuery({
     ...options,
-    subscribed: useIsFocused(),
+    subscribed: isFocused || isPreloading,
     placeholderData: keepPreviousData,
     throwOnError: (_error, query) => query.state.data === undefined,
-  }).data;
+  });
+  if (isPreloading && data !== undefined) setIsPreloading(false);
+  return data;
 }

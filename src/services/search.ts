@@ -40,11 +40,11 @@ export function searchTodos({ database }: ServiceContext, request: SearchRequest
       if (tasks.length === 0) continue;
       remainingCount -= tasks.length;
       const sources = tasks.map((task) => ({ task, occurrenceDate: resolveOccurrenceDate(task, null, today) }));
-      sections.push({
-        section,
-        matchCount: remainingCount > 0 ? tasks.length : await countMatchingTasks(sql, section, search),
-        todos: await readTodoRows(sql, sources, { today, categories, hasStreakOnEveryDate: true }),
-      });
+      const [matchCount, todos] = await Promise.all([
+        remainingCount > 0 ? tasks.length : countMatchingTasks(sql, section, search),
+        readTodoRows(sql, sources, { today, categories, hasStreakOnEveryDate: true }),
+      ]);
+      sections.push({ section, matchCount, todos });
       if (remainingCount === 0) break;
     }
     return { request, categories, sections, hasMore: remainingCount === 0 };

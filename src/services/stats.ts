@@ -70,7 +70,7 @@ export async function loadStats({ database }: ServiceContext, period: StatsPerio
     category,
   }));
 
-  const doneCountsByDay = new Map(completions.map((row) => [toDayNumber(row.dueDate), row.doneCount]));
+  const doneCountsByDay = new Map(Object.entries(completions).map(([date, count]) => [toDayNumber(date), count]));
   for (const { doneDays } of occurrenceProgress) {
     for (const day of doneDays) doneCountsByDay.set(day, (doneCountsByDay.get(day) ?? 0) + 1);
   }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CalendarHeader } from '@/components/calendar/CalendarHeader';
@@ -15,6 +16,11 @@ export default function CalendarScreen(): ReactNode {
   const isTablet = useIsTablet();
   const selection = useCalendarSelection();
   const date = selection.selectedDate;
+  // A preloaded screen renders at low priority, so that a tap on the focused tab can interrupt it.
+  const isFocused = useIsFocused();
+  const isReady = useDeferredValue(true, isFocused);
+  if (!isReady) return null;
+
   const header = <CalendarHeader {...selection} />;
   const month = <CalendarMonth {...selection} />;
   return (

@@ -1,3 +1,4 @@
+import { usePrefetch } from '@/hooks/usePrefetch';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -14,10 +15,16 @@ import { useToday } from '@/store/deviceState';
 export default function TodayScreen(): ReactNode {
   const today = useToday();
   const agenda = useTodayAgenda();
+  const { prefetchSearch } = usePrefetch();
   return (
     <Screen>
       <TabHeader title={todayStrings.title} subtitle={formatLongDate(today, today)}>
-        <IconButton label={todayStrings.search} icon="magnify" onPress={() => router.navigate('/search')} />
+        <IconButton
+          label={todayStrings.search}
+          icon="magnify"
+          onPressIn={prefetchSearch}
+          onPress={() => router.navigate('/search')}
+        />
         <TodayMenu overdueCount={agenda?.overdueCount ?? 0} />
       </TabHeader>
       {agenda && <TodayContent agenda={agenda} />}

@@ -13,14 +13,24 @@ import type { CalendarSelection } from './useCalendarSelection';
 /** In a narrower window "September" does not fit beside the buttons. */
 const MIN_WIDTH_FOR_FULL_NAME = 360;
 
-export function CalendarHeader({ selectedDate, selectDate, pageMonth }: CalendarSelection): ReactNode {
+export function CalendarHeader({ selectedDate, selectDate, pageMonth, prefetchMonth }: CalendarSelection): ReactNode {
   const today = useToday();
   const monthTemplate = useWindowDimensions().width >= MIN_WIDTH_FOR_FULL_NAME ? 'MMMM' : 'MMM';
   return (
     <TabHeader title={formatDate(selectedDate, monthTemplate)} subtitle={formatDate(selectedDate, 'YYYY')}>
       <IconButton label={calendarStrings.goToToday} icon="calendar-today-outline" onPress={() => selectDate(today)} />
-      <IconButton label={dateStrings.previousMonth} icon="chevron-left" onPress={() => pageMonth(-1)} />
-      <IconButton label={dateStrings.nextMonth} icon="chevron-right" onPress={() => pageMonth(1)} />
+      <IconButton
+        label={dateStrings.previousMonth}
+        icon="chevron-left"
+        onPressIn={() => prefetchMonth(-1)}
+        onPress={() => pageMonth(-1)}
+      />
+      <IconButton
+        label={dateStrings.nextMonth}
+        icon="chevron-right"
+        onPressIn={() => prefetchMonth(1)}
+        onPress={() => pageMonth(1)}
+      />
     </TabHeader>
   );
 }

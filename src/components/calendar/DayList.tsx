@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
 
 import { TodoList, type TodoListSection } from '@/components/todo/TodoList';
 import { Notice } from '@/components/ui/Notice';
@@ -25,7 +25,8 @@ function EmptyDayNotice(): ReactNode {
 /** The to-dos of `date`, under an optional `header` that scrolls with them. */
 export function DayList({ date, header }: { date: IsoDate; header?: ReactElement }): ReactNode {
   const today = useToday();
-  const day = useSettledRows(useAgendaDay(date));
+  // The month grid responds first, and the list follows.
+  const day = useSettledRows(useAgendaDay(useDeferredValue(date)));
   return (
     <TodoList
       testID="day-list"

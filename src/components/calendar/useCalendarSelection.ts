@@ -1,3 +1,4 @@
+import { usePrefetch } from '@/hooks/usePrefetch';
 import { useState } from 'react';
 
 import { addMonths, getMonthRange } from '@/domain/dates';
@@ -10,19 +11,26 @@ export interface CalendarSelection {
   selectDate: (date: IsoDate) => void;
   /** Selects the first day of another month, or today in the current month. */
   pageMonth: (monthOffset: number) => void;
+  prefetchMonth: (monthOffset: number) => void;
 }
 
 export function useCalendarSelection(): CalendarSelection {
   const today = useToday();
+  const { prefetchCalendar } = usePrefetch();
   // `null` follows today across midnight.
   const [pickedDate, setPickedDate] = useState<IsoDate | null>(null);
   const selectedDate = pickedDate ?? today;
   const selectDate = (date: IsoDate): void => setPickedDate(date === today ? null : date);
 
-  function pageMonth(monthOffset: number): void {
+  function getPagedDate(monthOffset: number): IsoDate {
     const { startDate, endDate } = getMonthRange(addMonths(selectedDate, monthOffset));
-    selectDate(startDate <= today && today <= endDate ? today : startDate);
+    return startDate <= today && today <= endDate ? today : startDate;
   }
 
-  return { selectedDate, selectDate, pageMonth };
+  return {
+    selectedDate,
+    selectDate,
+    pageMonth: (monthOffset) => selectDate(getPagedDate(monthOffset)),
+    prefetchMonth: (monthOffset) => prefetchCalendar(getPagedDate(monthOffset)),
+  };
 }

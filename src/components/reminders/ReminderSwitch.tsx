@@ -34,6 +34,7 @@ export function ReminderSwitch(): ReactNode {
           </View>
         </Pressable>
         <Switch
+          testID="switch"
           accessibilityLabel={reminderStrings.switchLabel}
           value={isEnabled}
           onValueChange={setEnabled}

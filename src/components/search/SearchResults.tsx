@@ -1,3 +1,4 @@
+import { formatInteger } from '@/constants/strings/common';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -36,7 +37,7 @@ export function SearchResults({ result, onLoadMore }: Props): ReactNode {
       scrollResetKey={`${categoryFilter?.categoryId}/${query}`}
       sections={result.sections.map(({ section, matchCount, todos }) => ({
         key: section,
-        header: { title: searchStrings.sections[section], note: matchCount.toLocaleString('en-US') },
+        header: { title: searchStrings.sections[section], note: formatInteger(matchCount) },
         todos,
       }))}
       onEndReached={result.hasMore ? onLoadMore : undefined}

@@ -1,3 +1,6 @@
+import { useCalendarPreload } from '@/hooks/useCalendarPreload';
+import { useToday } from '@/store/deviceState';
+import { usePrefetch } from '@/hooks/usePrefetch';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,8 +24,17 @@ const TABS: { routeName: string; label: string; icon: IconName }[] = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const colors = useColors();
   const isTablet = useIsTablet();
+  const today = useToday();
+  const { prefetchCalendar, prefetchStats } = usePrefetch();
+  useCalendarPreload(navigation);
   const railStyle = [styles.rail, { paddingTop: insets.top + SPACING.md, paddingLeft: insets.left + SPACING.md }];
   const barStyle = [styles.bar, { paddingBottom: insets.bottom, borderTopColor: colors.divider }];
+
+  function prefetchTab(routeName: string): void {
+    if (routeName === 'calendar') prefetchCalendar(today);
+    if (routeName === 'stats') prefetchStats('week');
+  }
+
   return (
     <View
       role="tablist"
@@ -37,6 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             label={label}
             aria-selected={isSelected}
+            onPressIn={() => prefetchTab(routeName)}
             onPress={() => navigation.navigate(routeName)}
             style={[styles.tab, !isTablet && styles.barTab]}
           >

@@ -1,3 +1,4 @@
+import { usePrefetch } from '@/hooks/usePrefetch';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,12 +12,14 @@ import { useIsTablet } from '@/hooks/useIsTablet';
 
 export function AddButton({ onPress }: { onPress: () => void }): ReactNode {
   const colors = useColors();
+  const { prefetchEditor } = usePrefetch();
   const insets = useSafeAreaInsets();
   // On a phone the tab bar already covers the bottom inset.
   const bottom = SCREEN_MARGIN + (useIsTablet() ? insets.bottom : 0);
   return (
     <Touchable
       label={todoStrings.add}
+      onPressIn={prefetchEditor}
       onPress={onPress}
       style={[styles.button, { bottom, backgroundColor: colors.primary }]}
     >

@@ -1,3 +1,4 @@
+import { usePrefetch } from '@/hooks/usePrefetch';
 import { isEqual } from 'es-toolkit/predicate';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -45,6 +46,7 @@ export const TodoRow = memo(function TodoRow({ todo, showsDate }: { todo: Todo; 
   const colors = useColors();
   const today = useToday();
   const { isDone, toggleDone } = useCompletion({ taskId, occurrenceDate }, todo.status === 'done');
+  const { prefetchDetail } = usePrefetch();
   const actions = useRowActions(todo);
   const facts = listTodoFacts(todo, { today, showsDate, weekStart: useWeekStart(), uses24HourClock: use24HourClock() });
 
@@ -59,6 +61,7 @@ export const TodoRow = memo(function TodoRow({ todo, showsDate }: { todo: Todo; 
           onAccessibilityAction={(event) =>
             actions.find(({ name }) => name === event.nativeEvent.actionName)?.onPress()
           }
+          onPressIn={() => prefetchDetail(taskId, occurrenceDate)}
           onPress={() => openDetail(taskId, occurrenceDate)}
           style={styles.content}
         >

@@ -1,3 +1,4 @@
+import { formatInteger } from '@/constants/strings/common';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -11,7 +12,7 @@ export function RecentlyDeletedRow(): ReactNode {
     <NavigationRow
       icon="trash-can-outline"
       label={trashStrings.title}
-      value={deletedCount ? deletedCount.toLocaleString('en-US') : undefined}
+      value={deletedCount ? formatInteger(deletedCount) : undefined}
       onPress={() => router.navigate('/recently-deleted')}
     />
   );

@@ -1,12 +1,6 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 
 import { RADIUS } from '@/constants/theme';
 import { getMarkColor, needsOutline } from '@/domain/colors';
@@ -25,14 +19,25 @@ interface Props {
   isDashed?: boolean;
 }
 
+const SPRING_ANIMATION = {
+  animationName: {
+    from: { transform: [{ scale: 0.78 }] },
+    '55%': { transform: [{ scale: 1.1 }] },
+    to: { transform: [{ scale: 1 }] },
+  },
+  animationDuration: 280,
+};
+
 export function Checkbox({ label, colorHex, isChecked, onToggle, isDisabled, isDashed }: Props): ReactNode {
   const colors = useColors();
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const isMotionReduced = useReducedMotion();
+  const [animationCount, setAnimationCount] = useState(0);
   const borderColor = needsOutline(colorHex, colors.surface) ? colors.secondaryText : colorHex;
+  const boxStyle = [styles.box, { borderColor }, isChecked ? { backgroundColor: colorHex } : isDashed && styles.dashed];
+  const mark = isChecked && <Icon name="check-bold" size={16} colorHex={getMarkColor(colorHex)} />;
 
   function handlePress(): void {
-    scale.set(withSequence(withTiming(0.78, { duration: 60 }), withSpring(1, { duration: 260, dampingRatio: 0.5 })));
+    if (!isMotionReduced) setAnimationCount(animationCount + 1);
     onToggle();
   }
 
@@ -45,16 +50,14 @@ export function Checkbox({ label, colorHex, isChecked, onToggle, isDisabled, isD
       onPress={handlePress}
       style={styles.target}
     >
-      <Animated.View
-        style={[
-          styles.box,
-          { borderColor, backgroundColor: isChecked ? colorHex : 'transparent' },
-          isDashed && !isChecked && styles.dashed,
-          scaleStyle,
-        ]}
-      >
-        {isChecked && <Icon name="check-bold" size={16} colorHex={getMarkColor(colorHex)} />}
-      </Animated.View>
+      {/* Only a box that was tapped mounts an animated view. A new key plays the animation again. */}
+      {animationCount > 0 ? (
+        <Animated.View key={animationCount} style={[boxStyle, SPRING_ANIMATION]}>
+          {mark}
+        </Animated.View>
+      ) : (
+        <View style={boxStyle}>{mark}</View>
+      )}
     </Touchable>
   );
 }

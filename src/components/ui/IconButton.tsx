@@ -11,14 +11,15 @@ interface Props {
   label: string;
   icon: IconName;
   onPress: () => void;
+  onPressIn?: () => void;
   color?: ColorName;
   background?: ColorName;
 }
 
-export function IconButton({ label, icon, onPress, color, background = 'surface' }: Props): ReactNode {
+export function IconButton({ icon, color, background = 'surface', ...props }: Props): ReactNode {
   const colors = useColors();
   return (
-    <Touchable label={label} onPress={onPress} style={[styles.button, { backgroundColor: colors[background] }]}>
+    <Touchable {...props} style={[styles.button, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={22} color={color} />
     </Touchable>
   );

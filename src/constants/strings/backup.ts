@@ -1,6 +1,6 @@
 import type { RecordCounts } from '@/types/backup';
 
-import { formatCount } from './common';
+import { formatCount, formatInteger } from './common';
 import { MAX_BACKUP_MEGABYTES } from '../backup';
 
 /** Returns "3 to-dos, 1 category", leaving out each count of 0. */
@@ -100,7 +100,7 @@ export const backupStrings = {
 
   formatRecordCounts,
   formatInvalidEntry: (entryNumber: number): string =>
-    `Entry ${entryNumber.toLocaleString('en-US')} has a missing or invalid value. Try another copy.`,
+    `Entry ${formatInteger(entryNumber)} has a missing or invalid value. Try another copy.`,
   formatFailure: (message: string): string => `${message} Nothing was changed.`,
   formatBackupDate: (dateAndTime: string): string => `Backup from ${dateAndTime}`,
   formatDateAndTime: (date: string, time: string): string => `${date} at ${time}`,

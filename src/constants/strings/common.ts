@@ -1,6 +1,11 @@
+/** Returns "1,200". `toLocaleString` builds an ICU formatter on each call. */
+export function formatInteger(value: number): string {
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 /** Returns "1 to-do" or "1,200 to-dos". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
 export const commonStrings = {
@@ -26,6 +31,5 @@ export const commonStrings = {
   formSaveFailed: 'Couldn’t save. What you typed is still here, so please try again.',
   formatPercent: (percent: number): string => `${percent}%`,
   formatReorder: (name: string): string => `Reorder ${name}`,
-  formatPortion: (part: number, total: number): string =>
-    `${part.toLocaleString('en-US')} of ${total.toLocaleString('en-US')}`,
+  formatPortion: (part: number, total: number): string => `${formatInteger(part)} of ${formatInteger(total)}`,
 } as const;

@@ -1,3 +1,4 @@
+import { formatInteger } from './common';
 export const statsStrings = {
   title: 'Stats',
   period: 'Period',
@@ -13,5 +14,5 @@ export const statsStrings = {
   emptyMessage: 'Your completion rate, streaks and progress by category will appear here.',
   formatRate: (rate: number | null): string => (rate === null ? '—' : `${rate}%`),
   formatDone: (portion: string): string => `${portion} done`,
-  formatBest: (count: number): string => `Best ${count.toLocaleString('en-US')}`,
+  formatBest: (count: number): string => `Best ${formatInteger(count)}`,
 } as const;

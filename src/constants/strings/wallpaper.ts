@@ -1,3 +1,4 @@
+import { formatInteger } from './common';
 export const wallpaperStrings = {
   background: 'Background',
   choosePhoto: 'Choose photo',
@@ -29,6 +30,6 @@ export const wallpaperStrings = {
     'In its menu, tap Use as or Set as wallpaper.',
     'Choose Lock screen.',
   ],
-  formatOverflow: (count: number): string => `+${count.toLocaleString('en-US')} more`,
+  formatOverflow: (count: number): string => `+${formatInteger(count)} more`,
   formatPreviewLabel: (lines: readonly string[]): string => `Wallpaper preview: ${lines.join(', ')}`,
 } as const;

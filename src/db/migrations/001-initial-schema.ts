@@ -35,7 +35,8 @@ CREATE TABLE task (
   revisionId TEXT NOT NULL
 );
 CREATE INDEX taskByDueDate ON task (dueDate, categoryId, completedAt) WHERE deleted = 0 AND recurrence = 'none';
-CREATE INDEX taskByCompletion ON task (completedAt, dueDate, categoryId) WHERE deleted = 0 AND recurrence = 'none';
+CREATE INDEX taskByCompletion ON task (completedAt, dueDate, categoryId, id, searchText)
+  WHERE deleted = 0 AND recurrence = 'none';
 CREATE INDEX taskWithSchedule ON task (createdAt)
   WHERE deleted = 0 AND (recurrence <> 'none' OR previousSchedules <> '[]');
 CREATE INDEX taskTombstone ON task (updatedAt) WHERE deleted = 1;
@@ -54,6 +55,7 @@ CREATE TABLE subtask (
   revisionId TEXT NOT NULL
 );
 CREATE INDEX subtaskByTask ON subtask (taskId);
+CREATE INDEX subtaskBySearchText ON subtask (searchText, taskId) WHERE deleted = 0;
 CREATE INDEX subtaskTombstone ON subtask (updatedAt) WHERE deleted = 1;
 
 CREATE TABLE occurrence (
