@@ -1,4 +1,5 @@
 import { type ErrorBoundaryProps, Stack } from 'expo-router';
+import { preventAutoHideAsync as keepSplashScreen } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -9,6 +10,9 @@ import { LaunchGate } from '@/components/shell/LaunchGate';
 import { Snackbar } from '@/components/shell/Snackbar';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { shellStrings } from '@/constants/strings/shell';
+
+// LaunchGate hides it.
+void keepSplashScreen();
 
 /** Puts the tabs under a screen that a link opens on a cold start, so that Back has a target. */
 export const unstable_settings = { anchor: '(tabs)' };

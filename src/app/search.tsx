@@ -1,4 +1,3 @@
-import { INITIAL_SEARCH } from '@/constants/search';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,13 +5,15 @@ import { SearchHeader } from '@/components/search/SearchHeader';
 import { SearchResults } from '@/components/search/SearchResults';
 import { CategoryChips } from '@/components/todo/CategoryChips';
 import { Screen } from '@/components/ui/Screen';
+import { INITIAL_SEARCH } from '@/constants/search';
 import { SCREEN_MARGIN } from '@/constants/theme';
-import { useSearchResult } from '@/hooks/queries';
+import { useCategoryLabels, useSearchResult } from '@/hooks/queries';
 import { useSettledRows } from '@/hooks/useCompletion';
 import type { SearchRequest } from '@/services/search';
 
 export default function AllTodosScreen(): ReactNode {
   const [search, setSearch] = useState<Omit<SearchRequest, 'today'>>(INITIAL_SEARCH);
+  const categories = useCategoryLabels();
   const result = useSettledRows(useSearchResult(search));
   const changeSearch = (changes: Partial<SearchRequest>): void =>
     setSearch((current) => ({ ...current, limit: INITIAL_SEARCH.limit, ...changes }));
@@ -22,7 +23,7 @@ export default function AllTodosScreen(): ReactNode {
       <View style={styles.controls}>
         <SearchHeader query={search.query} onChange={(query) => changeSearch({ query })} />
         <CategoryChips
-          categories={result?.categories ?? []}
+          categories={categories ?? []}
           filter={search.categoryFilter}
           onChange={(categoryFilter) => changeSearch({ categoryFilter })}
         />

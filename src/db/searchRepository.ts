@@ -3,7 +3,7 @@ import type { Task } from '@/types/records';
 import type { SqlConnection, SqlValue } from '@/types/sql';
 import type { CategoryFilter, TodoSection } from '@/types/todos';
 
-import { selectRecords } from './recordRepository';
+import { buildRecordExpression } from './rowCodec';
 import { HAS_SCHEDULE, IS_NON_REPEATING, IS_OPEN_NON_REPEATING } from './taskRepository';
 
 export interface TaskSearch {
@@ -70,15 +70,25 @@ export function narrowCondition(base: Condition, { terms, categoryFilter }: Omit
   };
 }
 
-export function listMatchingTasks(
+/** Returns the first `limit` matches in the order of the sections. SQLite skips the sections after the limit. */
+export async function listMatchingTasks(
   sql: SqlConnection,
-  section: TodoSection,
   search: TaskSearch,
   limit: number,
-): Promise<Task[]> {
-  const { text, parameters } = narrowCondition(buildSectionCondition(section, search.today), search);
-  const clauses = `WHERE ${text} ORDER BY ${SECTION_ORDERS[section]}, id LIMIT ?`;
-  return selectRecords(sql, 'task', clauses, [...parameters, limit]);
+): Promise<{ section: TodoSection; task: Task }[]> {
+  const selects = (Object.keys(SECTION_ORDERS) as TodoSection[]).map((section) => {
+    const { text, parameters } = narrowCondition(buildSectionCondition(section, search.today), search);
+    return {
+      text: `SELECT '${section}' AS section, ${buildRecordExpression('task')} AS record
+             FROM (SELECT * FROM task WHERE ${text} ORDER BY ${SECTION_ORDERS[section]}, id LIMIT ?) AS task`,
+      parameters: [...parameters, limit],
+    };
+  });
+  const rows = await sql.queryRows<{ section: TodoSection; record: string }>(
+    `${selects.map((select) => select.text).join(' UNION ALL ')} LIMIT ?`,
+    [...selects.flatMap((select) => select.parameters), limit],
+  );
+  return rows.map(({ section, record }) => ({ section, task: JSON.parse(record) as Task }));
 }
 
 export async function countMatchingTasks(

@@ -1,6 +1,6 @@
-import { memoize } from 'es-toolkit/function';
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
+import { memoize } from 'es-toolkit/function';
 
 import { PALETTE } from '@/constants/palette';
 import type { CategoryLabel } from '@/types/todos';

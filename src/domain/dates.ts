@@ -10,11 +10,15 @@ export const DAYS_PER_WEEK = 7;
 /** Contains every date that a record can hold. */
 export const ALL_DATES: DateRange = { startDate: '0000-01-01', endDate: '9999-12-31' };
 
+/** `Dayjs.format` and `toISOString` are several times slower, and date phrases are parsed on each keystroke. */
+function buildIsoDate(year: number, monthIndex: number, day: number): IsoDate {
+  return `${String(year).padStart(4, '0')}-${padTwoDigits(monthIndex + 1)}-${padTwoDigits(day)}`;
+}
+
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function toLocalDate(instant: Date | Timestamp): IsoDate {
-  // `Dayjs.format` would add about 50% to the time of parsing a date phrase.
   const date = new Date(instant);
-  return `${date.getFullYear()}-${padTwoDigits(date.getMonth() + 1)}-${padTwoDigits(date.getDate())}`;
+  return buildIsoDate(date.getFullYear(), date.getMonth(), date.getDate());
 }
 
 /** Returns the first instant of `date` in the device's time zone. */
@@ -28,7 +32,8 @@ export function toDayNumber(date: IsoDate): DayNumber {
 }
 
 export function toIsoDate(day: DayNumber): IsoDate {
-  return new Date(day * MS_PER_DAY).toISOString().slice(0, 10);
+  const date = new Date(day * MS_PER_DAY);
+  return buildIsoDate(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate());
 }
 
 export function getWeekdayOfDay(day: DayNumber): Weekday {

@@ -1,13 +1,3 @@
-import {
-  buildAgendaQuery,
-  buildCategoryLabelsQuery,
-  buildDetailQuery,
-  buildMarksQuery,
-  buildSearchQuery,
-  buildStatsQuery,
-  buildTodayQuery,
-} from './queryOptions';
-
 import type { StatsPeriod } from '@/domain/stats';
 import type { TaskForm } from '@/domain/validation';
 import { type AgendaDay, type TodayAgenda } from '@/services/agenda';
@@ -21,6 +11,15 @@ import { useToday } from '@/store/deviceState';
 import type { DateRange, IsoDate } from '@/types/dates';
 import type { CategoryLabel } from '@/types/todos';
 
+import {
+  buildAgendaQuery,
+  buildCategoryLabelsQuery,
+  buildDetailQuery,
+  buildMarksQuery,
+  buildSearchQuery,
+  buildStatsQuery,
+  buildTodayQuery,
+} from './queryOptions';
 import { buildLocalQuery, useLocalQuery } from './useLocalQuery';
 import { useServices } from './useServices';
 

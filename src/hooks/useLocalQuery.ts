@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { keepPreviousData, type QueryClient, useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
 
 /** The prefix of every query that reads SQLite. Each change of records invalidates it. */
 const LOCAL_QUERY_KEY = 'local';

@@ -39,7 +39,10 @@ export function usePrefetch(): Prefetchers {
     },
     prefetchDetail: (taskId, date) => prefetchQuery(buildDetailQuery(context, taskId, date, today)),
     prefetchEditor: () => prefetchQuery(buildCategoryLabelsQuery(context)),
-    prefetchSearch: () => prefetchQuery(buildSearchQuery(context, { ...INITIAL_SEARCH, today })),
+    prefetchSearch: () => {
+      prefetchQuery(buildCategoryLabelsQuery(context));
+      prefetchQuery(buildSearchQuery(context, { ...INITIAL_SEARCH, today }));
+    },
     prefetchStats: (period) => prefetchQuery(buildStatsQuery(context, period, today)),
   };
 }

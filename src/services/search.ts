@@ -1,9 +1,11 @@
+import { uniq } from 'es-toolkit/array';
+
 import { listCategoryLabels } from '@/db/categoryRepository';
 import { countMatchingTasks, listMatchingTasks } from '@/db/searchRepository';
 import { resolveOccurrenceDate } from '@/domain/recurrence';
 import { parseSearchTerms } from '@/domain/searchText';
 import type { IsoDate } from '@/types/dates';
-import type { CategoryFilter, CategoryLabel, Todo, TodoSection } from '@/types/todos';
+import type { CategoryFilter, Todo, TodoSection } from '@/types/todos';
 
 import type { ServiceContext } from './context';
 import { readTodoRows } from './todoRows';
@@ -19,34 +21,27 @@ export interface SearchRequest {
 
 export interface SearchResult {
   request: SearchRequest;
-  categories: CategoryLabel[];
   sections: { section: TodoSection; matchCount: number; todos: Todo[] }[];
   /** Whether `limit` was reached. */
   hasMore: boolean;
 }
 
-const SECTIONS: TodoSection[] = ['noDate', 'overdue', 'upcoming', 'repeating', 'completed'];
-
 /** Returns the first to-dos whose title, notes and sub-tasks together contain every word of `query`. */
 export function searchTodos({ database }: ServiceContext, request: SearchRequest): Promise<SearchResult> {
   const { query, categoryFilter, today, limit } = request;
+  const search = { terms: parseSearchTerms(query), categoryFilter, today };
   return database.runRead(async (sql) => {
-    const search = { terms: parseSearchTerms(query), categoryFilter, today };
-    const categories = await listCategoryLabels(sql);
-    const sections: SearchResult['sections'] = [];
-    let remainingCount = limit;
-    for (const section of SECTIONS) {
-      const tasks = await listMatchingTasks(sql, section, search, remainingCount);
-      if (tasks.length === 0) continue;
-      remainingCount -= tasks.length;
-      const sources = tasks.map((task) => ({ task, occurrenceDate: resolveOccurrenceDate(task, null, today) }));
-      const [matchCount, todos] = await Promise.all([
-        remainingCount > 0 ? tasks.length : countMatchingTasks(sql, section, search),
-        readTodoRows(sql, sources, { today, categories, hasStreakOnEveryDate: true }),
-      ]);
-      sections.push({ section, matchCount, todos });
-      if (remainingCount === 0) break;
-    }
-    return { request, categories, sections, hasMore: remainingCount === 0 };
+    const [categories, matches] = await Promise.all([listCategoryLabels(sql), listMatchingTasks(sql, search, limit)]);
+    const truncatedSection = matches[limit - 1]?.section;
+    const sources = matches.map(({ task }) => ({ task, occurrenceDate: resolveOccurrenceDate(task, null, today) }));
+    const [allTodos, truncatedCount] = await Promise.all([
+      readTodoRows(sql, sources, { today, categories, hasStreakOnEveryDate: true }),
+      truncatedSection ? countMatchingTasks(sql, truncatedSection, search) : 0,
+    ]);
+    const sections = uniq(matches.map((match) => match.section)).map((section) => {
+      const todos = allTodos.filter((_todo, index) => matches[index]?.section === section);
+      return { section, todos, matchCount: section === truncatedSection ? truncatedCount : todos.length };
+    });
+    return { request, sections, hasMore: truncatedSection !== undefined };
   });
 }

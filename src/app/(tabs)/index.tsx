@@ -1,4 +1,3 @@
-import { usePrefetch } from '@/hooks/usePrefetch';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -10,6 +9,7 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { todayStrings } from '@/constants/strings/today';
 import { formatLongDate } from '@/domain/dateFormat';
 import { useTodayAgenda } from '@/hooks/queries';
+import { usePrefetch } from '@/hooks/usePrefetch';
 import { useToday } from '@/store/deviceState';
 
 export default function TodayScreen(): ReactNode {

@@ -1,7 +1,7 @@
-import { usePrefetch } from '@/hooks/usePrefetch';
 import { useState } from 'react';
 
 import { addMonths, getMonthRange } from '@/domain/dates';
+import { usePrefetch } from '@/hooks/usePrefetch';
 import { useToday } from '@/store/deviceState';
 import type { IsoDate } from '@/types/dates';
 

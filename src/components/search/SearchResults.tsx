@@ -1,4 +1,3 @@
-import { formatInteger } from '@/constants/strings/common';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -6,6 +5,7 @@ import { TodoList } from '@/components/todo/TodoList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScrollView } from '@/components/ui/Screen';
+import { formatInteger } from '@/constants/strings/common';
 import { searchStrings } from '@/constants/strings/search';
 import { todoStrings } from '@/constants/strings/todo';
 import type { SearchResult } from '@/services/search';

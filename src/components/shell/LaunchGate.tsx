@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { hideAsync as hideSplashScreen, preventAutoHideAsync as keepSplashScreen } from 'expo-splash-screen';
+import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 
 import { shellStrings } from '@/constants/strings/shell';
@@ -8,8 +8,6 @@ import { useLaunch } from '@/hooks/useLaunch';
 import { ServicesContext } from '@/hooks/useServices';
 
 import { FailureScreen } from './FailureScreen';
-
-void keepSplashScreen();
 
 function AppEffects(): ReactNode {
   useAppEffects();

@@ -1,6 +1,3 @@
-import { useCalendarPreload } from '@/hooks/useCalendarPreload';
-import { useToday } from '@/store/deviceState';
-import { usePrefetch } from '@/hooks/usePrefetch';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,8 +7,11 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { shellStrings } from '@/constants/strings/shell';
 import { RADIUS, SPACING, TAB_BAR_HEIGHT } from '@/constants/theme';
+import { useCalendarPreload } from '@/hooks/useCalendarPreload';
 import { useColors } from '@/hooks/useColors';
 import { useIsTablet } from '@/hooks/useIsTablet';
+import { usePrefetch } from '@/hooks/usePrefetch';
+import { useToday } from '@/store/deviceState';
 
 const TABS: { routeName: string; label: string; icon: IconName }[] = [
   { routeName: 'index', label: shellStrings.tabs.today, icon: 'checkbox-marked-outline' },

@@ -1,4 +1,3 @@
-import { usePrefetch } from '@/hooks/usePrefetch';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +8,7 @@ import { todoStrings } from '@/constants/strings/todo';
 import { ADD_BUTTON_SIZE, FLOATING_SHADOW, RADIUS, SCREEN_MARGIN } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useIsTablet } from '@/hooks/useIsTablet';
+import { usePrefetch } from '@/hooks/usePrefetch';
 
 export function AddButton({ onPress }: { onPress: () => void }): ReactNode {
   const colors = useColors();

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { CardRow } from '@/components/ui/Card';
 import { useScrollPadding } from '@/components/ui/Screen';
@@ -31,6 +31,8 @@ interface Props extends Pick<FlashListProps<ListItem>, ForwardedProps> {
   scrollResetKey?: string;
 }
 
+const DRAW_DISTANCE = 250;
+
 function flattenSections(sections: TodoListSection[]): ListItem[] {
   return sections.flatMap(({ key, header, todos }): ListItem[] => [
     { type: 'header', key, header },
@@ -47,6 +49,7 @@ function flattenSections(sections: TodoListSection[]): ListItem[] {
 /** A virtualized list of to-dos. Its last row scrolls clear of the add button and the snackbar. */
 export function TodoList({ sections, showsDates = false, scrollResetKey, ...listProps }: Props): ReactNode {
   const listRef = useRef<FlashListRef<ListItem>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
     listRef.current?.scrollToTop();
@@ -75,6 +78,9 @@ export function TodoList({ sections, showsDates = false, scrollResetKey, ...list
       keyboardDismissMode="on-drag"
       refreshControl={useSyncRefreshControl()}
       onScrollBeginDrag={closeSwipedRow}
+      // The first frame does not wait for the rows outside the viewport.
+      drawDistance={isLoaded ? DRAW_DISTANCE : 0}
+      onLoad={() => setIsLoaded(true)}
       onEndReachedThreshold={0.5}
       {...listProps}
     />

@@ -1,4 +1,3 @@
-import { usePrefetch } from '@/hooks/usePrefetch';
 import { isEqual } from 'es-toolkit/predicate';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { todoStrings } from '@/constants/strings/todo';
 import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useCompletion } from '@/hooks/useCompletion';
+import { usePrefetch } from '@/hooks/usePrefetch';
 import { openDetail } from '@/navigation/detailRoute';
 import { use24HourClock, useToday } from '@/store/deviceState';
 import { useWeekStart } from '@/store/preferences';

@@ -1,8 +1,8 @@
-import { formatInteger } from '@/constants/strings/common';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { NavigationRow } from '@/components/ui/NavigationRow';
+import { formatInteger } from '@/constants/strings/common';
 import { trashStrings } from '@/constants/strings/trash';
 import { useTrashCount } from '@/hooks/useTrash';
 
