@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
   title: { marginTop: SPACING.xxl, textAlign: 'center' },
   message: { marginTop: SPACING.sm, maxWidth: 310, textAlign: 'center' },
-  actions: { marginTop: SPACING.xl, gap: SPACING.sm, maxWidth: '100%' },
+  actions: { marginTop: SPACING.xl, gap: SPACING.sm, minWidth: 160, maxWidth: '100%' },
 });
