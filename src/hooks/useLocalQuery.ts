@@ -22,7 +22,8 @@ export function waitForLocalQueries(queryClient: QueryClient): Promise<void> {
 
 /**
  * Returns `undefined` until the first result, and the previous result while a new key loads.
- * A screen that is not focused reads only once, if it was preloaded. A failed first read reaches the error screen.
+ * A screen that is not focused reads only once, if it was preloaded.
+ * A failed first read of the focused screen reaches the error screen.
  */
 export function useLocalQuery<Data>(options: UseQueryOptions<Data>): Data | undefined {
   const isFocused = useIsFocused();
@@ -31,7 +32,7 @@ export function useLocalQuery<Data>(options: UseQueryOptions<Data>): Data | unde
     ...options,
     subscribed: isFocused || isPreloading,
     placeholderData: keepPreviousData,
-    throwOnError: (_error, query) => query.state.data === undefined,
+    throwOnError: (_error, query) => isFocused && query.state.data === undefined,
   });
   if (isPreloading && data !== undefined) setIsPreloading(false);
   return data;

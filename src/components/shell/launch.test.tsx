@@ -2,7 +2,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
 import { buildTask, NOW } from '@dev/testing/builders';
-import { advanceTime, pressControl, renderApp, renderRoutes, setAppState } from '@dev/testing/renderApp';
+import { advanceTime, pressControl, renderApp, renderRoutes, setAppState, typeText } from '@dev/testing/renderApp';
 import { createTestDevice } from '@dev/testing/testDevice';
 import { setTimeZone } from '@dev/testing/timeZone';
 
@@ -33,6 +33,17 @@ describe('a failure', () => {
     await renderRoutes({ ...device.adapters });
 
     expect(screen.getByText('Dayhue needs an update')).toBeOnTheScreen();
+  });
+
+  it('to preload Calendar keeps the text in the Editor', async () => {
+    const device = await renderApp({ url: '/editor' });
+    await typeText('Title', 'Call the bank');
+    device.setDatabaseFault('read');
+
+    await advanceTime(3000);
+    await advanceTime();
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Call the bank');
   });
 
   it('to read a screen shows the error screen', async () => {
