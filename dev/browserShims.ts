@@ -4,6 +4,8 @@ import { Appearance, TextInput } from 'react-native';
 const STYLES = `
   /* react-native-safe-area-context measures this element. The padding stands for a status bar and a home indicator. */
   body > div[style*="safe-area-inset"] { padding: 47px 0 34px !important; }
+  /* A browser scrolls the container of a sheet to reveal a control that is still sliding in. A phone only clips it. */
+  div[style*="overflow: hidden"] { overflow: clip !important; }
   /* A multi-line input grows with its text on a phone. */
   textarea { field-sizing: content; }
   input:focus, textarea:focus { outline: none; }
