@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { INITIAL_SEARCH } from '@/constants/search';
 import { SCREEN_MARGIN } from '@/constants/theme';
 import { useCategoryLabels, useSearchResult } from '@/hooks/queries';
-import { useSettledRows } from '@/hooks/useCompletion';
+import { useSettledRows } from '@/hooks/useSettledRows';
 import type { SearchRequest } from '@/services/search';
 
 export default function AllTodosScreen(): ReactNode {

@@ -1,5 +1,6 @@
 import { useDayChange } from './useDayChange';
 import { useReminderEffects } from './useReminderEffects';
+import { useSyncAnnouncements } from './useSyncAnnouncements';
 import { useSyncTriggers } from './useSyncTriggers';
 import { useWidgetRefresh } from './useWidgetRefresh';
 
@@ -8,5 +9,6 @@ export function useAppEffects(): void {
   useDayChange();
   useWidgetRefresh();
   useSyncTriggers();
+  useSyncAnnouncements();
   useReminderEffects();
 }

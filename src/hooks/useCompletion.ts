@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { delay } from 'es-toolkit/promise';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useState } from 'react';
 
 import { getTodoKey } from '@/domain/todos';
 import { type CompletionRequest, setCompletion } from '@/services/completion';
@@ -37,12 +36,4 @@ export function useCompletion(target: Omit<CompletionRequest, 'done'>, isStoredD
   }
 
   return { isDone, toggleDone: () => void saveDone(!isDone) };
-}
-
-/** Keeps returning the previous `rows` while a check-off is pending, so that no row moves under the finger. */
-export function useSettledRows<Rows>(rows: Rows): Rows {
-  const [settledRows, setSettledRows] = useState(rows);
-  const isOutdated = usePendingCompletions((pending) => rows !== settledRows && Object.keys(pending).length === 0);
-  if (isOutdated) setSettledRows(rows);
-  return settledRows ?? rows;
 }

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { syncOnce } from '@/services/sync/syncOnce';
 
-import { announceSyncFailure } from './announceSyncFailure';
 import { useServices } from './useServices';
+import { announceSyncFailure } from './useSyncAnnouncements';
 
 /** Returns the props of a RefreshControl, or `undefined` when the build has no relay. */
 export function usePullToSync(): { refreshing: boolean; onRefresh: () => void } | undefined {

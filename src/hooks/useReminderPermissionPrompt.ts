@@ -5,7 +5,7 @@ import type { ServiceContext } from '@/services/context';
 import { usePreferences } from '@/store/preferences';
 import { showSnackbar, useSnackbar } from '@/store/snackbar';
 
-import { refreshNotificationAccess, requestNotificationAccess } from './useReminderActions';
+import { refreshNotificationAccess, requestNotificationAccess } from './useNotificationAccess';
 import { useServices } from './useServices';
 
 function showReminderWarning(text: string): void {

@@ -4,15 +4,26 @@ import { AppState } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import type { ServiceContext } from '@/services/context';
+import { type ReconcileOptions, reconcileReminders } from '@/services/reminders/reconcileReminders';
 import { useDeviceState } from '@/store/deviceState';
 import { usePreferences } from '@/store/preferences';
 import { useReminderState } from '@/store/reminderState';
 
-import { runReconcile } from './useReminderActions';
 import { useServices } from './useServices';
 
 /** Keeps the work out of the launch and of the animation that follows a check-off. */
 export const RECONCILE_DELAY_MS = 1000;
+
+/** Reconciles the reminders and stores the outcome, which Settings shows. Never rejects. */
+export async function runReconcile(context: ServiceContext, options: ReconcileOptions): Promise<void> {
+  try {
+    await reconcileReminders(context, options);
+    useReminderState.setState({ hasReconcileFailed: false });
+  } catch (error) {
+    console.warn(error);
+    useReminderState.setState({ hasReconcileFailed: true });
+  }
+}
 
 /** Returns the values, other than records, on which the reminders depend. */
 function getReminderInputs({ adapters }: ServiceContext): unknown[] {

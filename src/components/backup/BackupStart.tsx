@@ -8,8 +8,8 @@ import { IconTile, type Tone } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { backupStrings } from '@/constants/strings/backup';
 import { SPACING } from '@/constants/theme';
-import { useExportStatus } from '@/hooks/useBackup';
 import { useColors } from '@/hooks/useColors';
+import { useExportStatus } from '@/hooks/useExportStatus';
 
 import { useTimestampFormat } from './useTimestampFormat';
 

@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { ScreenScrollView } from '@/components/ui/Screen';
 import { backupStrings } from '@/constants/strings/backup';
 import { hasChanges } from '@/domain/backup/restorePlan';
-import { type BackupFlow, useBackupFlow } from '@/hooks/useBackup';
+import { type BackupFlow, useBackupFlow } from '@/hooks/useBackupFlow';
 import { showSnackbar } from '@/store/snackbar';
 
 import { BackupStart } from './BackupStart';
@@ -29,7 +29,7 @@ function getAnnouncement(state: BackupFlow['state']): string | null {
 
 /** Shows the current step of an export or a restore, and announces each result to a screen reader. */
 export function BackupSteps(): ReactNode {
-  const { state, startExport, chooseFile, confirmRestore, returnToStart } = useBackupFlow();
+  const { state, startExport, chooseFile, confirmRestore, retryOperation, returnToStart } = useBackupFlow();
 
   // Every other screen would wait for the restore's transaction.
   const isRestoring = state.step === 'working' && state.progress.phase === 'restoring';
@@ -51,7 +51,7 @@ export function BackupSteps(): ReactNode {
       case 'restored':
         return <RestoredState summary={state.summary} />;
       case 'failed':
-        return <FailureState failure={state.failure} onClose={returnToStart} />;
+        return <FailureState failure={state.failure} onRetry={retryOperation} onClose={returnToStart} />;
     }
   }
 

@@ -4,13 +4,18 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { backupStrings } from '@/constants/strings/backup';
 import { commonStrings } from '@/constants/strings/common';
-import type { BackupFailure } from '@/hooks/useBackup';
+import type { BackupFailure } from '@/hooks/useBackupFlow';
+
+interface Props {
+  failure: BackupFailure;
+  onRetry: () => void;
+  onClose: () => void;
+}
 
 /** The causes that choosing another file does not fix. */
 const DEVICE_CAUSES: BackupFailure['cause'][] = ['exportFailed', 'exportTooLarge', 'restoreFailed'];
 
-export function FailureState({ failure, onClose }: { failure: BackupFailure; onClose: () => void }): ReactNode {
-  const { cause, recordIndex, retryOperation } = failure;
+export function FailureState({ failure: { cause, recordIndex }, onRetry, onClose }: Props): ReactNode {
   const { title, message } = backupStrings.failures[cause];
   const explanation = recordIndex === undefined ? message : backupStrings.formatInvalidEntry(recordIndex + 1);
   const isDeviceFailure = DEVICE_CAUSES.includes(cause);
@@ -22,10 +27,7 @@ export function FailureState({ failure, onClose }: { failure: BackupFailure; onC
       message={backupStrings.formatFailure(explanation)}
     >
       {cause !== 'exportTooLarge' && (
-        <Button
-          label={isDeviceFailure ? commonStrings.retry : backupStrings.chooseAnotherFile}
-          onPress={retryOperation}
-        />
+        <Button label={isDeviceFailure ? commonStrings.retry : backupStrings.chooseAnotherFile} onPress={onRetry} />
       )}
       <Button label={commonStrings.cancel} variant="surface" onPress={onClose} />
     </EmptyState>

@@ -10,7 +10,7 @@ import { backupStrings } from '@/constants/strings/backup';
 import { commonStrings } from '@/constants/strings/common';
 import { SPACING } from '@/constants/theme';
 import { hasChanges } from '@/domain/backup/restorePlan';
-import type { RestorePreview } from '@/hooks/useBackup';
+import type { RestorePreview } from '@/hooks/useBackupFlow';
 import type { Backup } from '@/types/backup';
 
 import { EffectList } from './EffectList';

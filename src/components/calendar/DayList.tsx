@@ -7,7 +7,7 @@ import { todoStrings } from '@/constants/strings/todo';
 import { formatLongDate } from '@/domain/dateFormat';
 import { sortTodos } from '@/domain/todos';
 import { useAgendaDay } from '@/hooks/queries';
-import { useSettledRows } from '@/hooks/useCompletion';
+import { useSettledRows } from '@/hooks/useSettledRows';
 import type { AgendaDay } from '@/services/agenda';
 import { useToday } from '@/store/deviceState';
 import type { IsoDate } from '@/types/dates';

@@ -13,7 +13,7 @@ import { todayStrings } from '@/constants/strings/today';
 import { todoStrings } from '@/constants/strings/todo';
 import { SCREEN_MARGIN, SPACING } from '@/constants/theme';
 import { countOpenTodos, type TodoGroup } from '@/domain/todos';
-import { useSettledRows } from '@/hooks/useCompletion';
+import { useSettledRows } from '@/hooks/useSettledRows';
 import { openEditor } from '@/navigation/editorRoute';
 import type { TodayAgenda } from '@/services/agenda';
 import { useToday } from '@/store/deviceState';

@@ -2,24 +2,21 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
 import { BackupFileError } from '@/domain/backup/fileFormat';
-import { exportBackup, type ExportStatus, loadExportStatus } from '@/services/backup/exportBackup';
+import { exportBackup } from '@/services/backup/exportBackup';
 import { readBackup } from '@/services/backup/readBackup';
 import { previewRestore, restoreBackup } from '@/services/backup/restoreBackup';
 import type { ServiceContext } from '@/services/context';
 import type { Backup, BackupFileFault, BackupProgress, ProgressListener, RestoreSummary } from '@/types/backup';
 
-import { buildLocalQuery, refreshLocalQueries, useLocalQuery } from './useLocalQuery';
+import { EXPORT_STATUS_KEY } from './useExportStatus';
+import { refreshLocalQueries } from './useLocalQuery';
 import { useServices } from './useServices';
-
-const EXPORT_STATUS_KEY = 'exportStatus';
 
 type OperationFailure = 'exportFailed' | 'readFailed' | 'restoreFailed';
 
 export interface BackupFailure {
   cause: BackupFileFault | OperationFailure | 'exportTooLarge';
   recordIndex?: number;
-  /** Repeats the operation that failed. For a file, it opens the picker again. */
-  retryOperation: () => void;
 }
 
 export interface RestorePreview {
@@ -33,7 +30,7 @@ type BackupState =
   | { step: 'working'; progress: BackupProgress }
   | { step: 'preview'; preview: RestorePreview }
   | { step: 'restored'; summary: RestoreSummary }
-  | { step: 'failed'; failure: BackupFailure };
+  | { step: 'failed'; failure: BackupFailure; defaultCause: OperationFailure; operation: Operation };
 
 type Operation = (onProgress: ProgressListener) => Promise<BackupState>;
 
@@ -42,16 +39,13 @@ export interface BackupFlow {
   startExport: () => void;
   chooseFile: () => void;
   confirmRestore: (backup: Backup) => void;
+  /** Repeats the operation that failed. For a file, it opens the picker again. */
+  retryOperation: () => void;
   /** Also cancels the operation in progress. */
   returnToStart: () => void;
 }
 
 const START: BackupState = { step: 'start' };
-
-export function useExportStatus(): ExportStatus | undefined {
-  const context = useServices();
-  return useLocalQuery(buildLocalQuery([EXPORT_STATUS_KEY], () => loadExportStatus(context)));
-}
 
 async function previewPickedFile(context: ServiceContext, onProgress: ProgressListener): Promise<BackupState> {
   const file = await context.adapters.fileSharing.pickFile();
@@ -61,7 +55,7 @@ async function previewPickedFile(context: ServiceContext, onProgress: ProgressLi
   return { step: 'preview', preview: { fileName: file.name, backup, summary } };
 }
 
-function classifyError(error: unknown, defaultCause: OperationFailure): Omit<BackupFailure, 'retryOperation'> {
+function classifyError(error: unknown, defaultCause: OperationFailure): BackupFailure {
   if (error instanceof BackupFileError) {
     return { cause: defaultCause === 'exportFailed' ? 'exportTooLarge' : error.fault, recordIndex: error.recordIndex };
   }
@@ -94,8 +88,7 @@ export function useBackupFlow(): BackupFlow {
       setState({ step: 'working', progress });
     }).catch((error: unknown): BackupState => {
       if (isCanceled()) return START;
-      const retryOperation = (): void => void runOperation(defaultCause, operation);
-      return { step: 'failed', failure: { ...classifyError(error, defaultCause), retryOperation } };
+      return { step: 'failed', failure: classifyError(error, defaultCause), defaultCause, operation };
     });
 
     if (isCanceled()) return;
@@ -117,6 +110,9 @@ export function useBackupFlow(): BackupFlow {
         step: 'restored',
         summary: await restoreBackup(context, backup, onProgress),
       })),
+    retryOperation: () => {
+      if (state.step === 'failed') void runOperation(state.defaultCause, state.operation);
+    },
     returnToStart: () => {
       currentRunId.current = null;
       setState(START);
