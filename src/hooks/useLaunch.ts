@@ -2,21 +2,19 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import type { Adapters } from '@/adapters/types';
-import { commonStrings } from '@/constants/strings/common';
 import { NewerDatabaseError, openServiceContext, type ServiceContext } from '@/services/context';
 import { loadPreferences } from '@/services/preferences';
 import { applyWidgetIntents } from '@/services/widget/refreshWidget';
 import { refreshDeviceState, useDeviceState } from '@/store/deviceState';
 import { usePreferences } from '@/store/preferences';
-import { showSnackbar } from '@/store/snackbar';
 
 import { buildTodayQuery } from './queryOptions';
-import { refreshLocalQueries } from './useLocalQuery';
+import { createQueryClient, refreshLocalQueries } from './useLocalQuery';
 import { useAdapters } from './useServices';
 
 export type LaunchState =
@@ -24,17 +22,12 @@ export type LaunchState =
   | { status: 'failed'; isNewerDatabase: boolean }
   | { status: 'ready'; context: ServiceContext; queryClient: QueryClient };
 
-// By default React Query waits for a timer before it renders a result, which costs up to a frame.
-notifyManager.setScheduler((notifyObservers) => void Promise.resolve().then(notifyObservers));
-
 async function loadData(adapters: Adapters): Promise<LaunchState> {
   refreshDeviceState(adapters);
   const context = await openServiceContext(adapters);
   usePreferences.setState(await loadPreferences(context));
   await applyWidgetIntents(context);
-  const queryClient = new QueryClient({
-    queryCache: new QueryCache({ onError: () => showSnackbar({ text: commonStrings.readFailed }) }),
-  });
+  const queryClient = createQueryClient();
   context.changes.subscribe(() => void refreshLocalQueries(queryClient));
   await queryClient.prefetchQuery(buildTodayQuery(context, useDeviceState.getState().today));
   return { status: 'ready', context, queryClient };
