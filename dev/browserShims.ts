@@ -1,5 +1,5 @@
 import { loadAsync } from 'expo-font';
-import { Appearance, TextInput } from 'react-native';
+import { AccessibilityInfo, Appearance, TextInput } from 'react-native';
 
 const STYLES = `
   /* react-native-safe-area-context measures this element. The padding stands for a status bar and a home indicator. */
@@ -37,5 +37,6 @@ export function installBrowserShims(): void {
     MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
   });
   cancelClickAfterDrag();
+  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
   Object.assign(Appearance, { setColorScheme: () => undefined });
 }

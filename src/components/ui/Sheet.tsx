@@ -7,7 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, type Text as NativeText, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonStrings } from '@/constants/strings/common';
@@ -50,6 +50,7 @@ function Handle(): ReactNode {
 /** A bottom sheet that is open while it is mounted. It calls `onClose` when the user dismisses it. */
 export function Sheet({ title, message, titleAction, onClose, children }: Props): ReactNode {
   const modalRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<NativeText>(null);
   const insets = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
   useSheetRegistration();
@@ -73,6 +74,11 @@ export function Sheet({ title, message, titleAction, onClose, children }: Props)
     return () => subscription.remove();
   }, [onClose]);
 
+  /** The control that opened the sheet is hidden from screen readers, so it cannot keep their focus. */
+  function focusTitle(snapIndex: number): void {
+    if (snapIndex === 0 && titleRef.current) AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }
+
   function handleDismiss(): void {
     // The library also reports the closing animation of an unmounted sheet, which must not close its successor.
     if (modalRef.current) onClose();
@@ -81,6 +87,7 @@ export function Sheet({ title, message, titleAction, onClose, children }: Props)
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={focusTitle}
       onDismiss={handleDismiss}
       stackBehavior="push"
       // Leaves horizontal swipes to a month grid or a row of chips.
@@ -106,7 +113,7 @@ export function Sheet({ title, message, titleAction, onClose, children }: Props)
         >
           <View style={styles.header}>
             <View style={styles.titles}>
-              <Text role="heading" variant="heading">
+              <Text ref={titleRef} role="heading" variant="heading">
                 {title}
               </Text>
               {message !== undefined && (

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { type ColorName, MAX_FONT_SCALE, type TextVariant, TYPOGRAPHY } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
 interface Props extends TextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   color?: ColorName;
 }
