@@ -8,6 +8,10 @@ test.describe('with the sample data', () => {
     await getButton(page, 'Search all to-dos').tap();
   });
 
+  test('the magnifier focuses the search field', async ({ page }) => {
+    await expect(page.getByRole('searchbox')).toBeFocused();
+  });
+
   test('a query finds a to-do by its sub-task', async ({ page }) => {
     await page.getByRole('searchbox').pressSequentially('TWO CÓATS');
 
@@ -22,6 +26,15 @@ test.describe('with the sample data', () => {
 
     await expect(page.getByText('No matches')).toBeVisible();
   });
+});
+
+test('the menu opens All to-dos without focusing the search field', async ({ page }) => {
+  await openApp(page);
+  await getButton(page, 'More').tap();
+
+  await getButton(page, 'All to-dos').tap();
+
+  await expect(page.getByRole('searchbox')).not.toBeFocused();
 });
 
 test('scrolling loads the rows after the first page', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,9 +10,11 @@ import { INITIAL_SEARCH } from '@/constants/search';
 import { SCREEN_MARGIN } from '@/constants/theme';
 import { useCategoryLabels, useSearchResult } from '@/hooks/queries';
 import { useSettledRows } from '@/hooks/useSettledRows';
+import type { SearchParameters } from '@/navigation/searchRoute';
 import type { SearchRequest } from '@/services/search';
 
 export default function AllTodosScreen(): ReactNode {
+  const { focus } = useLocalSearchParams<SearchParameters>();
   const [search, setSearch] = useState<Omit<SearchRequest, 'today'>>(INITIAL_SEARCH);
   const categories = useCategoryLabels();
   const result = useSettledRows(useSearchResult(search));
@@ -21,7 +24,11 @@ export default function AllTodosScreen(): ReactNode {
   return (
     <Screen>
       <View style={styles.controls}>
-        <SearchHeader query={search.query} onChange={(query) => changeSearch({ query })} />
+        <SearchHeader
+          query={search.query}
+          hasInitialFocus={focus === 'query'}
+          onChange={(query) => changeSearch({ query })}
+        />
         <CategoryChips
           categories={categories ?? []}
           filter={search.categoryFilter}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { TodayContent } from '@/components/today/TodayContent';
@@ -10,6 +9,7 @@ import { todayStrings } from '@/constants/strings/today';
 import { formatLongDate } from '@/domain/dateFormat';
 import { useTodayAgenda } from '@/hooks/queries';
 import { usePrefetch } from '@/hooks/usePrefetch';
+import { openSearch } from '@/navigation/searchRoute';
 import { useToday } from '@/store/deviceState';
 
 export default function TodayScreen(): ReactNode {
@@ -19,12 +19,7 @@ export default function TodayScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={todayStrings.title} subtitle={formatLongDate(today, today)}>
-        <IconButton
-          label={todayStrings.search}
-          icon="magnify"
-          onPressIn={prefetchSearch}
-          onPress={() => router.navigate('/search')}
-        />
+        <IconButton label={todayStrings.search} icon="magnify" onPressIn={prefetchSearch} onPress={openSearch} />
         <TodayMenu overdueCount={agenda?.overdueCount ?? 0} />
       </TabHeader>
       {agenda && <TodayContent agenda={agenda} />}

@@ -9,13 +9,14 @@ import { searchStrings } from '@/constants/strings/search';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
-interface Props {
+export interface SearchFieldProps {
   label: string;
   query: string;
+  hasInitialFocus?: boolean;
   onChange: (query: string) => void;
 }
 
-export function SearchField({ label, query, onChange }: Props): ReactNode {
+export function SearchField({ label, query, hasInitialFocus, onChange }: SearchFieldProps): ReactNode {
   const colors = useColors();
   return (
     <View style={[styles.field, { backgroundColor: colors.surface }]}>
@@ -26,6 +27,7 @@ export function SearchField({ label, query, onChange }: Props): ReactNode {
         value={query}
         onChangeText={onChange}
         maxLength={MAX_TITLE_LENGTH}
+        autoFocus={hasInitialFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

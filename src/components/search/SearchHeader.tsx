@@ -7,9 +7,9 @@ import { searchStrings } from '@/constants/strings/search';
 import { SPACING } from '@/constants/theme';
 import { useGoBack } from '@/hooks/useGoBack';
 
-import { SearchField } from './SearchField';
+import { SearchField, type SearchFieldProps } from './SearchField';
 
-export function SearchHeader(props: { query: string; onChange: (query: string) => void }): ReactNode {
+export function SearchHeader(props: Omit<SearchFieldProps, 'label'>): ReactNode {
   const goBack = useGoBack();
   return (
     <View style={styles.header}>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,11 +7,12 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MAX_OVERDUE_ROWS } from '@/constants/limits';
 import { todayStrings } from '@/constants/strings/today';
 import { SPACING } from '@/constants/theme';
+import { openAllTodos } from '@/navigation/searchRoute';
 import type { TodayAgenda } from '@/services/agenda';
 
 function BacklogLink({ icon, label }: { icon: IconName; label: string }): ReactNode {
   return (
-    <Touchable label={label} onPress={() => router.navigate('/search')} style={styles.link}>
+    <Touchable label={label} onPress={openAllTodos} style={styles.link}>
       <Icon name={icon} size={18} color="secondaryText" />
       <Text variant="detail" color="secondaryText" style={styles.label}>
         {label}

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SheetRow } from '@/components/ui/SheetRow';
 import { todayStrings } from '@/constants/strings/today';
 import { useTodoActions } from '@/hooks/useTodoActions';
+import { openAllTodos } from '@/navigation/searchRoute';
 
 export function TodayMenu({ overdueCount }: { overdueCount: number }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -32,7 +33,7 @@ export function TodayMenu({ overdueCount }: { overdueCount: number }): ReactNode
               renderCommand('calendar-arrow-right', todayStrings.formatMoveOverdue(overdueCount), () =>
                 moveOverdueToToday(overdueCount),
               )}
-            {renderCommand('format-list-bulleted', todayStrings.allTodos, () => router.navigate('/search'))}
+            {renderCommand('format-list-bulleted', todayStrings.allTodos, openAllTodos)}
             {renderCommand('image-outline', todayStrings.makeWallpaper, () => router.navigate('/wallpaper'))}
             {renderCommand('label-outline', todayStrings.editCategories, () => router.navigate('/categories'))}
           </View>
