@@ -1,8 +1,11 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildCategory, buildOccurrences, buildSubtask, buildTask, buildTimestamp, TODAY } from '@dev/testing/builders';
 import { ignoreNextWarning } from '@dev/testing/console';
 import { advanceTime, pressControl, renderApp } from '@dev/testing/renderApp';
+
+jest.mock('expo-haptics');
 
 function listTitles() {
   return screen.getAllByRole('checkbox').map((checkbox) => checkbox.props.accessibilityLabel);
@@ -42,6 +45,15 @@ describe('Today', () => {
 
     expect(screen.getByRole('checkbox')).toBeChecked();
     await advanceTime(1000);
+  });
+
+  it('gives a haptic for a check-off', async () => {
+    await renderApp({ records: [buildTask({ title: 'Pay rent' })] });
+    jest.mocked(impactAsync).mockClear();
+
+    await pressControl('checkbox', 'Pay rent');
+
+    expect(jest.mocked(impactAsync).mock.calls).toEqual([[ImpactFeedbackStyle.Medium]]);
   });
 
   it('restores the checkbox and shows a message when the write fails', async () => {

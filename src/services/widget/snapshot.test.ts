@@ -71,7 +71,7 @@ describe('loadWidgetSnapshot', () => {
     });
   });
 
-  it('has one open item for a task whose repeat was turned off after it was checked today', async () => {
+  it('has one open item for a task that is due on the last day of its previous schedule', async () => {
     const task = buildTask({
       previousSchedules: [{ recurrence: 'daily', weekdays: [], startDate: TODAY, endDate: TODAY }],
     });
