@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 import { commonStrings } from '@/constants/strings/common';
@@ -23,12 +23,14 @@ export function announceSyncFailure(context: ServiceContext): void {
 /** Announces a sync that needs a confirmation, which would otherwise wait until the user happens to open Settings. */
 export function useSyncAnnouncements(): void {
   const context = useServices();
+  const isOnSettings = usePathname() === '/settings';
   useEffect(() => {
+    if (isOnSettings) return;
     let previousCause = getFailureCause(context);
     return subscribeToSyncStatus(context, () => {
       const cause = getFailureCause(context);
       if (cause !== previousCause && isConfirmationCause(cause)) announceSyncFailure(context);
       previousCause = cause;
     });
-  }, [context]);
+  }, [context, isOnSettings]);
 }

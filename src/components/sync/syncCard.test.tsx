@@ -88,6 +88,15 @@ describe('the sync card', () => {
     expect(screen.getByText('Synced with Google Drive')).toBeOnTheScreen();
   });
 
+  it('is not repeated in a snackbar when sync waits for a confirmation', async () => {
+    const { relay } = await launchApp();
+    relay.setAccount('bob');
+
+    await pressControl('button', 'Sync now');
+
+    expect(screen.getAllByText('Sync is paused')).toHaveLength(1);
+  });
+
   it.each([
     ['Merge and sync', [task]],
     ['Not now', []],
