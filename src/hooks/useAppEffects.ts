@@ -1,4 +1,5 @@
 import { useDayChange } from './useDayChange';
+import { useEditorPreload } from './useEditorPreload';
 import { useReminderEffects } from './useReminderEffects';
 import { useSyncAnnouncements } from './useSyncAnnouncements';
 import { useSyncTriggers } from './useSyncTriggers';
@@ -11,4 +12,5 @@ export function useAppEffects(): void {
   useSyncTriggers();
   useSyncAnnouncements();
   useReminderEffects();
+  useEditorPreload();
 }
