@@ -20,7 +20,7 @@ export interface DayMarks {
   todoCount: number;
 }
 
-const MAX_PREVIEW_COUNT = 4;
+const MAX_PREVIEW_COUNT = 8;
 
 /** Returns the marks of each date of `range`. Skipped occurrences leave no mark. */
 export function loadCalendarMarks({ database }: ServiceContext, range: DateRange): Promise<Record<IsoDate, DayMarks>> {

@@ -49,5 +49,5 @@ export default function CalendarScreen(): ReactNode {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   monthColumn: { flex: 1 },
-  dayColumn: { width: '34%', minWidth: 330, marginLeft: -SCREEN_MARGIN, paddingTop: SPACING.xxxl },
+  dayColumn: { width: '34%', minWidth: 300, marginLeft: -SCREEN_MARGIN, paddingTop: SPACING.xxxl },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { MonthGrid } from '@/components/pickers/MonthGrid';
 import { Card } from '@/components/ui/Card';
-import { SPACING } from '@/constants/theme';
+import { SPACING, TABLET_MIN_WIDTH } from '@/constants/theme';
 import { getMonthGridRange } from '@/domain/dates';
 import { useCalendarMarks } from '@/hooks/queries';
 import { useWeekStart } from '@/store/preferences';
@@ -12,7 +12,7 @@ import { CalendarDay } from './CalendarDay';
 import type { CalendarSelection } from './useCalendarSelection';
 
 /** The smallest window in which a day has room for titles. */
-const MIN_SIZE_FOR_TITLES = { width: 1000, height: 700 };
+const MIN_SIZE_FOR_TITLES = { width: TABLET_MIN_WIDTH, height: 700 };
 
 export function CalendarMonth({ selectedDate, selectDate, pageMonth }: CalendarSelection): ReactNode {
   const marksByDate = useCalendarMarks(getMonthGridRange(selectedDate, useWeekStart()));
