@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile, type Tone } from '@/components/ui/IconTile';
+import { LabelValueRow } from '@/components/ui/LabelValueRow';
 import { Text } from '@/components/ui/Text';
 import { backupStrings } from '@/constants/strings/backup';
 import { SPACING } from '@/constants/theme';
@@ -42,12 +43,12 @@ function ActionCard({ icon, tone, title, message, children }: ActionCardProps): 
 
 function FactRow({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <View accessible style={[styles.fact, { borderTopColor: useColors().divider }]}>
+    <LabelValueRow accessible style={[styles.fact, { borderTopColor: useColors().divider }]}>
       <Text variant="detail">{label}</Text>
       <Text variant="detail" color="secondaryText">
         {value}
       </Text>
-    </View>
+    </LabelValueRow>
   );
 }
 
@@ -96,13 +97,6 @@ const styles = StyleSheet.create({
   stack: { gap: SPACING.md },
   cardHeader: { flexDirection: 'row', gap: SPACING.md, marginBottom: SPACING.xs },
   cardTexts: { flex: 1, gap: 2 },
-  fact: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-  },
+  fact: { paddingTop: SPACING.md, borderTopWidth: 1 },
   note: { paddingHorizontal: SPACING.lg, textAlign: 'center' },
 });

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,13 +14,18 @@ import { EffectList } from './EffectList';
 export function RestoredState({ summary }: { summary: RestoreSummary }): ReactNode {
   return (
     <>
-      <EmptyState icon="check" tone="success" title={backupStrings.doneTitle} message={backupStrings.doneMessage} />
-      <EffectList summary={summary} stage="applied" />
+      <View style={styles.content}>
+        <View>
+          <EmptyState icon="check" tone="success" title={backupStrings.doneTitle} message={backupStrings.doneMessage} />
+        </View>
+        <EffectList summary={summary} stage="applied" />
+      </View>
       <Button label={shellStrings.goToToday} onPress={() => router.dismissTo('/')} style={styles.action} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { marginVertical: 'auto' },
   action: { marginTop: SPACING.xl },
 });

@@ -9,6 +9,7 @@ import { ColorDot } from '@/components/ui/ColorDot';
 import { DRAGGABLE_LIST_PROPS, DraggableCardRow } from '@/components/ui/DraggableCardRow';
 import { DragHandle } from '@/components/ui/DragHandle';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LabelValueRow } from '@/components/ui/LabelValueRow';
 import { useScrollPadding } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -34,10 +35,12 @@ function CategoryContent({ name, colorHex, openCount }: CategorySummary): ReactN
       <View style={[styles.tile, { backgroundColor: applyAlpha(colorHex, 0.16) }]}>
         <ColorDot colorHex={colorHex} size={16} />
       </View>
-      <Text style={styles.fill}>{name}</Text>
-      <Text variant="detail" color="secondaryText" maxFontSizeMultiplier={1.3}>
-        {categoryStrings.formatOpenCount(openCount)}
-      </Text>
+      <LabelValueRow style={styles.texts}>
+        <Text style={styles.name}>{name}</Text>
+        <Text variant="detail" color="secondaryText" maxFontSizeMultiplier={1.3}>
+          {categoryStrings.formatOpenCount(openCount)}
+        </Text>
+      </LabelValueRow>
     </View>
   );
 }
@@ -104,6 +107,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   fill: { flex: 1 },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 56, paddingLeft: SPACING.md },
+  texts: { flex: 1, paddingVertical: SPACING.sm },
+  name: { flexShrink: 1 },
   tile: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
   footer: { gap: 2 * SPACING.xxxl },
   separatedFooter: { marginTop: SPACING.md },

@@ -11,7 +11,8 @@ import { commonStrings } from '@/constants/strings/common';
 import { detailStrings } from '@/constants/strings/detail';
 import { todoStrings } from '@/constants/strings/todo';
 import { SPACING } from '@/constants/theme';
-import { DAYS_PER_WEEK, getStartOfWeek, toDayNumber } from '@/domain/dates';
+import { formatWeekday } from '@/domain/dateFormat';
+import { DAYS_PER_WEEK, getStartOfWeek, listWeekdays, toDayNumber } from '@/domain/dates';
 import { useColorFill } from '@/hooks/useColorFill';
 import { useColors } from '@/hooks/useColors';
 import type { HistorySummary } from '@/services/taskDetail';
@@ -48,7 +49,8 @@ export function HistoryCard({ todo, history }: { todo: Todo; history: HistorySum
   const today = useToday();
   const cellStyles = useCellStyles(todo.category.colorHex);
   const currentDay = toDayNumber(today);
-  const firstDay = toDayNumber(getStartOfWeek(today, useWeekStart())) - (WEEK_COUNT - 1) * DAYS_PER_WEEK;
+  const weekStart = useWeekStart();
+  const firstDay = toDayNumber(getStartOfWeek(today, weekStart)) - (WEEK_COUNT - 1) * DAYS_PER_WEEK;
   const recentEntries = history.entries.slice(0, WEEK_COUNT * DAYS_PER_WEEK);
   const statuses = new Map(recentEntries.map((entry) => [entry.day, entry.status]));
 
@@ -65,8 +67,11 @@ export function HistoryCard({ todo, history }: { todo: Todo; history: HistorySum
       <Card style={styles.card}>
         <HistoryFigures history={history} />
         <View aria-hidden style={styles.grid}>
-          {range(DAYS_PER_WEEK).map((dayIndex) => (
-            <View key={dayIndex} style={styles.gridRow}>
+          {listWeekdays(weekStart).map((weekday, dayIndex) => (
+            <View key={weekday} style={styles.gridRow}>
+              <Text variant="tab" color="secondaryText" allowFontScaling={false} style={styles.weekday}>
+                {formatWeekday(weekday, 'short').charAt(0)}
+              </Text>
               {range(WEEK_COUNT).map((weekIndex) => (
                 <View
                   key={weekIndex}
@@ -103,8 +108,10 @@ export function HistoryCard({ todo, history }: { todo: Todo; history: HistorySum
 const styles = StyleSheet.create({
   card: { paddingBottom: 0 },
   grid: { alignSelf: 'center', width: '100%', maxWidth: 460, gap: 3, marginTop: SPACING.md },
-  gridRow: { flexDirection: 'row', gap: 3 },
-  cell: { flex: 1, aspectRatio: 1, borderRadius: 5, borderWidth: 0 },
+  gridRow: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  weekday: { width: 14 },
+  // A basis below the width of its borders would make an outlined cell wider than the others.
+  cell: { flexGrow: 1, flexBasis: 4, aspectRatio: 1, borderRadius: 5, borderWidth: 0 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   legendCell: { width: 11, height: 11, borderRadius: 3 },

@@ -65,8 +65,14 @@ export function CompletionBars({ unit, bars }: CompletionChart): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bars: { flexDirection: 'row', alignItems: 'flex-end', height: CHART_HEIGHT, transformOrigin: 'bottom' },
-  bar: { flex: 1, borderRadius: 5 },
+  bars: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-around',
+    height: CHART_HEIGHT,
+    transformOrigin: 'bottom',
+  },
+  bar: { flex: 1, maxWidth: 24, borderRadius: 5 },
   axis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: SPACING.xs },
   barLabel: { flex: 1, textAlign: 'center' },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { MAX_FONT_SCALE } from '@/constants/theme';
 
 interface Props {
   title: string;
@@ -17,6 +18,7 @@ export function CompletableTitle({ title, isDone, isHeading }: Props): ReactNode
       role={isHeading ? 'heading' : undefined}
       variant={isHeading ? 'title' : 'body'}
       color={isDone ? 'secondaryText' : 'text'}
+      maxFontSizeMultiplier={isHeading ? 1.4 : MAX_FONT_SCALE}
       style={isDone && styles.done}
     >
       {title}

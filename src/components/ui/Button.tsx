@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 
 import { Icon, type IconName } from './Icon';
@@ -15,6 +15,8 @@ const VARIANT_COLORS = {
   surface: { background: 'surface', content: 'text' },
   danger: { background: 'controlBackground', content: 'danger' },
 } as const;
+
+const MAX_FONT_SCALES = { block: MAX_FONT_SCALE, pill: 1.4 };
 
 interface Props {
   label: string;
@@ -48,7 +50,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={content} />}
-      <Text variant="label" color={content} style={styles.label}>
+      <Text variant="label" color={content} maxFontSizeMultiplier={MAX_FONT_SCALES[shape]} style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     minHeight: 36,
+    paddingVertical: SPACING.xs,
     paddingHorizontal: 14,
     borderRadius: RADIUS.pill,
   },

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsActive } from 'react-native-reorderable-list';
 
 import { FLOATING_SHADOW, RADIUS } from '@/constants/theme';
+import { useColors } from '@/hooks/useColors';
 
 import { CardRow, type CardRowProps } from './Card';
 
@@ -12,8 +13,9 @@ export const DRAGGABLE_LIST_PROPS = { shouldUpdateActiveItem: true, cellAnimatio
 /** A row that lifts out of its card while it is dragged. */
 export function DraggableCardRow({ isFirst, isLast, children }: CardRowProps): ReactNode {
   const isDragged = useIsActive();
+  const colors = useColors();
   return (
-    <View collapsable={false} style={isDragged && styles.lifted}>
+    <View collapsable={false} style={isDragged && [styles.lifted, { outlineColor: colors.chartNeutral }]}>
       <CardRow isFirst={isFirst || isDragged} isLast={isLast || isDragged}>
         {children}
       </CardRow>
@@ -22,5 +24,5 @@ export function DraggableCardRow({ isFirst, isLast, children }: CardRowProps): R
 }
 
 const styles = StyleSheet.create({
-  lifted: { borderRadius: RADIUS.card, boxShadow: FLOATING_SHADOW },
+  lifted: { borderRadius: RADIUS.card, boxShadow: FLOATING_SHADOW, outlineStyle: 'solid', outlineWidth: 1 },
 });

@@ -5,6 +5,7 @@ import { SPACING } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { LabelValueRow } from './LabelValueRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -22,7 +23,7 @@ export function NavigationRow({ icon, label, value, accessory, onPress }: Props)
   return (
     <Touchable label={value ? `${label}, ${value}` : label} onPress={onPress} style={styles.row}>
       <IconTile icon={icon} />
-      <View style={styles.texts}>
+      <LabelValueRow style={styles.texts}>
         <Text style={styles.text}>{label}</Text>
         <View style={styles.value}>
           {accessory}
@@ -32,7 +33,7 @@ export function NavigationRow({ icon, label, value, accessory, onPress }: Props)
             </Text>
           )}
         </View>
-      </View>
+      </LabelValueRow>
       <Icon name="chevron-right" size={22} color="secondaryText" />
     </Touchable>
   );
@@ -40,16 +41,7 @@ export function NavigationRow({ icon, label, value, accessory, onPress }: Props)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 56, padding: SPACING.sm, paddingLeft: SPACING.md },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-    marginLeft: SPACING.md,
-    marginRight: SPACING.xs,
-  },
+  texts: { flex: 1, marginLeft: SPACING.md, marginRight: SPACING.xs },
   value: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
   text: { flexShrink: 1 },
 });

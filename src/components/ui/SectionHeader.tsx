@@ -21,7 +21,7 @@ export function SectionHeader({ title, note, dotColorHex }: SectionHeaderProps):
         {title}
       </Text>
       {note !== undefined && (
-        <Text variant="caption" color="secondaryText">
+        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
           {note}
         </Text>
       )}

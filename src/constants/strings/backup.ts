@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit/array';
+
 import type { RecordCounts } from '@/types/backup';
 
 import { formatCount, formatInteger } from './common';
@@ -5,14 +7,14 @@ import { MAX_BACKUP_MEGABYTES } from '../backup';
 
 /** Returns "3 to-dos, 1 category", leaving out each count of 0. */
 function formatRecordCounts({ task, category, subtask, history }: Partial<RecordCounts>): string {
-  return [
+  const phrases = compact([
     task && formatCount(task, 'to-do'),
     category && formatCount(category, 'category', 'categories'),
     subtask && formatCount(subtask, 'sub-task'),
     history && formatCount(history, 'history entry', 'history entries'),
-  ]
-    .filter(Boolean)
-    .join(', ');
+  ]);
+  // No-break spaces keep each number on one line with its noun.
+  return phrases.map((phrase) => phrase.replaceAll(' ', '\u00a0')).join(', ');
 }
 
 export const backupStrings = {
@@ -73,8 +75,8 @@ export const backupStrings = {
       message: 'Part of it is missing or invalid. Try another copy.',
     },
     newerVersion: {
-      title: 'This backup is from a newer version',
-      message: 'Update Dayhue, then try again.',
+      title: 'Dayhue needs an update',
+      message: 'A newer version made this backup, so update first.',
     },
     tooLarge: {
       title: 'This file is too large',

@@ -24,7 +24,7 @@ export const reminderStrings = {
   fix: 'Fix',
   settingsFailed: 'Couldn’t reach your device’s notification settings.',
   emptyTitle: 'No upcoming reminders',
-  emptyMessage: 'Give a to-do a time and its reminder shows up here.',
+  emptyMessage: 'Give a to-do a time to get a reminder.',
   offTitle: 'Reminders are off',
   offMessage: 'Your to-dos keep their times, and this device stays quiet.',
   doneFailed: 'Couldn’t mark this as done. Please try again.',
