@@ -1,5 +1,7 @@
 import { loadAsync } from 'expo-font';
-import { AccessibilityInfo, Appearance, TextInput } from 'react-native';
+import { AccessibilityInfo, Appearance, Pressable, TextInput } from 'react-native';
+
+import { transformProps } from './transformProps';
 
 const STYLES = `
   /* react-native-safe-area-context measures this element. The padding stands for a status bar and a home indicator. */
@@ -37,6 +39,8 @@ export function installBrowserShims(): void {
     MaterialDesignIcons: require('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'),
   });
   cancelClickAfterDrag();
+  // A phone reports `onPressIn` at once. react-native-web waits 50 ms.
+  transformProps(Reflect.get(Pressable, 'type'), (props: object) => ({ delayPressIn: 0, ...props }));
   Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
   Object.assign(Appearance, { setColorScheme: () => undefined });
 }

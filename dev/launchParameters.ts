@@ -1,4 +1,15 @@
-const PARAMETER_NAMES = ['account', 'clock', 'cloud', 'data', 'fault', 'now', 'panel', 'relay', 'weekStart'] as const;
+const PARAMETER_NAMES = [
+  'account',
+  'clock',
+  'cloud',
+  'data',
+  'fault',
+  'fontScale',
+  'now',
+  'panel',
+  'relay',
+  'weekStart',
+] as const;
 
 const launchUrl = new URL(window.location.href);
 const parameters = new URLSearchParams(launchUrl.search);

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { addDays } from '@/domain/dates';
 import type { Task } from '@/types/records';
 import { buildSampleRecords } from '@dev/sampleData/sampleRecords';
@@ -9,11 +7,6 @@ import { buildTask, buildTimestamp, TODAY } from '@dev/testing/builders';
 import { captureState, VIEWPORTS } from './capture';
 import { expect, getButton, openApp, setWritesFailing, test } from '../support/app';
 import { chooseBackupFile, exportBackupFile, UNREADABLE_FILES, writeBackupFile } from '../support/backup';
-
-async function captureWhenShown(page: Page, text: string, name: string) {
-  await expect(page.getByText(text)).toBeVisible();
-  await captureState(page, name);
-}
 
 function editTask(task: Task, dayOffset: number, changes: Partial<Task>) {
   const updatedAt = buildTimestamp(addDays(TODAY, dayOffset));
@@ -47,37 +40,37 @@ for (const [device, viewport] of Object.entries(VIEWPORTS)) {
     test('Backup', async ({ page }) => {
       await openApp(page, { path: '/backup', records: sampleRecords });
       await exportBackupFile(page);
-      await captureWhenShown(page, 'Mar 10 at', `${device}-backup`);
+      await captureState(page, `${device}-backup`, 'Mar 10 at');
     });
 
     test('Backup: preview and result', async ({ page }) => {
       await openApp(page, { path: '/backup', records: storedVersions });
       await chooseBackupFile(page, await writeBackupFile(BACKUP_TEXT));
-      await captureWhenShown(page, 'What will change', `${device}-backup-preview`);
+      await captureState(page, `${device}-backup-preview`, 'What will change');
       await getButton(page, 'Restore').tap();
-      await captureWhenShown(page, 'Backup restored', `${device}-backup-restored`);
+      await captureState(page, `${device}-backup-restored`, 'Backup restored');
     });
 
     test('Recently deleted', async ({ page }) => {
       await openApp(page, { path: '/recently-deleted', records: trashRecords });
-      await captureWhenShown(page, '7 to-dos', `${device}-recently-deleted`);
+      await captureState(page, `${device}-recently-deleted`, '7 to-dos');
     });
   });
 }
 
 test('Backup: empty, and each unreadable file', async ({ page }) => {
   await openApp(page, { path: '/backup' });
-  await captureWhenShown(page, 'Nothing to back up yet', 'backup-empty');
+  await captureState(page, 'backup-empty', 'Nothing to back up yet');
   for (const { name, text, byteCount, heading } of UNREADABLE_FILES) {
     await chooseBackupFile(page, await writeBackupFile(text, byteCount));
-    await captureWhenShown(page, heading, `backup-file-${name}`);
+    await captureState(page, `backup-file-${name}`, heading);
   }
 });
 
 test('Backup: nothing to change', async ({ page }) => {
   await openApp(page, { path: '/backup', records: storedVersions });
   await chooseBackupFile(page, await writeBackupFile(buildBackupText(storedVersions)));
-  await captureWhenShown(page, 'Nothing to change', 'backup-no-change');
+  await captureState(page, 'backup-no-change', 'Nothing to change');
 });
 
 test('Backup: progress', async ({ page }) => {
@@ -93,7 +86,7 @@ test('Backup: progress', async ({ page }) => {
     };
   });
   await getButton(page, 'Restore').tap();
-  await captureWhenShown(page, '41%', 'backup-progress');
+  await captureState(page, 'backup-progress', '41%');
 });
 
 test('Backup: a failed restore', async ({ page }) => {
@@ -102,21 +95,21 @@ test('Backup: a failed restore', async ({ page }) => {
   await expect(getButton(page, 'Restore')).toBeVisible();
   await setWritesFailing(page, true);
   await getButton(page, 'Restore').tap();
-  await captureWhenShown(page, 'Couldn’t restore', 'backup-restore-failed');
+  await captureState(page, 'backup-restore-failed', 'Couldn’t restore');
 });
 
 test('Recently deleted: empty', async ({ page }) => {
   await openApp(page, { path: '/recently-deleted' });
-  await captureWhenShown(page, 'Nothing deleted lately', 'recently-deleted-empty');
+  await captureState(page, 'recently-deleted-empty', 'Nothing deleted lately');
 });
 
 test('Recently deleted: confirmation and no matches', async ({ page }) => {
   await openApp(page, { path: '/recently-deleted', records: trashRecords });
   await getButton(page, 'Restore or erase all').tap();
-  await captureWhenShown(page, 'Restore all', 'recently-deleted-menu');
+  await captureState(page, 'recently-deleted-menu', 'Restore all');
   await getButton(page, 'Erase all').tap();
-  await captureWhenShown(page, 'Erase 7 to-dos?', 'recently-deleted-erase');
+  await captureState(page, 'recently-deleted-erase', 'Erase 7 to-dos?');
   await getButton(page, 'Cancel').tap();
   await page.getByRole('searchbox').fill('piano');
-  await captureWhenShown(page, 'No matches', 'recently-deleted-no-matches');
+  await captureState(page, 'recently-deleted-no-matches', 'No matches');
 });

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { listTextLayoutFindings } from './textLayout';
 import { expect } from '../support/app';
 
 export const VIEWPORTS = {
@@ -15,9 +16,14 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const BROWSER_ONLY_RULES = ['meta-viewport', 'scrollable-region-focusable', 'aria-hidden-focus'];
 const ANIMATION_DURATION_MS = 800;
 
-/** Saves `screenshots/<name>-light.png` and `-dark.png`, and asserts that both pass the accessibility rules. */
-export async function captureState(page: Page, name: string) {
+/**
+ * Waits for `expectedText`, which identifies the state, and saves `screenshots/<name>-light.png` and `-dark.png`.
+ * Asserts that the text fits and that both pass the accessibility rules.
+ */
+export async function captureState(page: Page, name: string, expectedText: string | RegExp) {
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
   await page.waitForTimeout(ANIMATION_DURATION_MS);
+  expect.soft(await listTextLayoutFindings(page), name).toEqual([]);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(200);

@@ -6,29 +6,27 @@ import { expect, getButton, getCheckbox, getOption, getTodoRow, openApp, setWrit
 import { dragBy } from '../support/gestures';
 
 const SAMPLE = { parameters: { data: 'sample' } };
-const EMPTY_SCREENS = {
-  'today-empty': '/',
-  'calendar-empty-day': '/calendar',
-  'stats-empty': '/stats',
-  'search-empty': '/search',
-  'categories-empty': '/categories',
-  'detail-missing': '/task/missing',
-  'unknown-route': '/no/such/route',
-  about: '/about',
-};
+const EMPTY_SCREENS = [
+  { name: 'today-empty', path: '/', text: 'Nothing due today' },
+  { name: 'calendar-empty-day', path: '/calendar', text: 'Nothing planned' },
+  { name: 'stats-empty', path: '/stats', text: 'Complete a task to see stats' },
+  { name: 'search-empty', path: '/search', text: 'No to-dos yet' },
+  { name: 'categories-empty', path: '/categories', text: 'Give your day some color' },
+  { name: 'detail-missing', path: '/task/missing', text: 'This to-do is gone' },
+  { name: 'unknown-route', path: '/no/such/route', text: 'This link leads nowhere' },
+  { name: 'about', path: '/about', text: 'Our server stores no to-do' },
+];
 
-for (const [name, path] of Object.entries(EMPTY_SCREENS)) {
+for (const { name, path, text } of EMPTY_SCREENS) {
   test(name, async ({ page }) => {
     await openApp(page, { path });
-    await expect(page.getByRole('heading').first()).toBeVisible();
-    await captureState(page, name);
+    await captureState(page, name, text);
   });
 }
 
 test('Launch, database error', async ({ page }) => {
   await openApp(page, { parameters: { fault: 'open' } });
-  await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureState(page, 'database-error');
+  await captureState(page, 'database-error', 'Couldn’t open your to-dos');
 });
 
 test('Launch, unexpected error', async ({ page }) => {
@@ -36,7 +34,7 @@ test('Launch, unexpected error', async ({ page }) => {
   await expect(page.getByText('Nothing due today')).toBeVisible();
   await page.evaluate(() => globalThis.dayhuePreview.setDatabaseFault('read'));
   await getButton(page, 'Search all to-dos').tap();
-  await captureState(page, 'unexpected-error');
+  await captureState(page, 'unexpected-error', 'Something went wrong');
 });
 
 test('Today, all done, with colors close to the surfaces', async ({ page }) => {
@@ -46,20 +44,20 @@ test('Today, all done, with colors close to the surfaces', async ({ page }) => {
   ];
   const tasks = categories.map(({ id }) => buildTask({ categoryId: id, completedAt: buildTimestamp(TODAY) }));
   await openApp(page, { records: [...categories, ...tasks] });
-  await captureState(page, 'today-all-done');
+  await captureState(page, 'today-all-done', 'All done for today');
 });
 
 test('Today, a filter with no matches', async ({ page }) => {
   await openApp(page, SAMPLE);
   await getOption(page, 'Family').tap();
-  await captureState(page, 'today-no-matches');
+  await captureState(page, 'today-no-matches', 'Nothing in Family today');
 });
 
 test('Today, 300 rows', async ({ page }) => {
   await openApp(page, {
     records: Array.from({ length: 300 }, (_, index) => buildTask({ title: `Label box ${index}` })),
   });
-  await captureState(page, 'today-300-rows');
+  await captureState(page, 'today-300-rows', '300 left');
 });
 
 test('Today, a failed save', async ({ page }) => {
@@ -67,19 +65,19 @@ test('Today, a failed save', async ({ page }) => {
   await expect(getCheckbox(page, 'Gym')).toBeVisible();
   await setWritesFailing(page, true);
   await getCheckbox(page, 'Gym').tap();
-  await captureState(page, 'today-failed-save');
+  await captureState(page, 'today-failed-save', 'Couldn’t save that change');
 });
 
 test('Today, swipe actions', async ({ page }) => {
   await openApp(page, SAMPLE);
   await dragBy(getTodoRow(page, 'Prepare the roadmap review'), { x: -170 });
-  await captureState(page, 'today-swipe');
+  await captureState(page, 'today-swipe', 'Delete');
 });
 
 test('Today, menu', async ({ page }) => {
   await openApp(page, SAMPLE);
   await getButton(page, 'More').tap();
-  await captureState(page, 'today-menu');
+  await captureState(page, 'today-menu', 'Make a wallpaper');
 });
 
 test('Calendar, a six-week month with 12 categories on one day', async ({ page }) => {
@@ -90,7 +88,7 @@ test('Calendar, a six-week month with 12 categories on one day', async ({ page }
     buildTask({ title: `${name} paint`, categoryId: id, dueDate: '2027-05-12' }),
   );
   await openApp(page, { path: '/calendar', now: '2027-05-12T09:41', records: [...categories, ...tasks] });
-  await captureState(page, 'calendar-six-weeks');
+  await captureState(page, 'calendar-six-weeks', '12 to-dos');
 });
 
 test('Calendar, a past day with missed and skipped rows', async ({ page }) => {
@@ -99,32 +97,38 @@ test('Calendar, a past day with missed and skipped rows', async ({ page }) => {
   const records = [missed, skipped, ...buildOccurrences(skipped, { '2027-03-09': 'skipped' })];
   await openApp(page, { path: '/calendar', records });
   await getOption(page, /March 9/).tap();
-  await captureState(page, 'calendar-past-day');
+  await captureState(page, 'calendar-past-day', 'Missed');
 });
 
-for (const [name, period] of Object.entries({ 'stats-30-days': '30 days', 'stats-all-time': 'All' })) {
+for (const { name, period, firstAxisLabel } of [
+  { name: 'stats-30-days', period: '30 days', firstAxisLabel: 'Feb 9' },
+  { name: 'stats-all-time', period: 'All', firstAxisLabel: 'Dec' },
+]) {
   test(name, async ({ page }) => {
     await openApp(page, { ...SAMPLE, path: '/stats' });
     await getOption(page, period).tap();
-    await captureState(page, name);
+    await captureState(page, name, firstAxisLabel);
   });
 }
 
 test('Stats, nothing due and no repeating to-dos', async ({ page }) => {
   await openApp(page, { path: '/stats', records: [buildTask({ dueDate: null, completedAt: buildTimestamp(TODAY) })] });
-  await captureState(page, 'stats-nothing-due');
+  await captureState(page, 'stats-nothing-due', 'Nothing was due');
 });
 
 test('Search, no results', async ({ page }) => {
   await openApp(page, { ...SAMPLE, path: '/search' });
   await page.getByRole('searchbox').fill('zeppelin');
-  await captureState(page, 'search-no-results');
+  await captureState(page, 'search-no-results', 'No matches');
 });
 
-for (const [name, row] of Object.entries({ 'settings-week-start': /^Week/, 'settings-appearance': /^Appearance/ })) {
+for (const { name, row, option } of [
+  { name: 'settings-week-start', row: /^Week/, option: 'Sunday' },
+  { name: 'settings-appearance', row: /^Appearance/, option: 'Dark' },
+]) {
   test(name, async ({ page }) => {
     await openApp(page, { path: '/settings' });
     await getButton(page, row).tap();
-    await captureState(page, name);
+    await captureState(page, name, option);
   });
 }

@@ -16,18 +16,16 @@ for (const [name, state] of Object.entries(STATES)) {
   test(`Reminders: ${name}`, async ({ page }) => {
     await presetNotifications(page, state);
     await openApp(page, { path: '/reminders', parameters: { data: 'sample' } });
-    await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible();
-    await captureState(page, `reminders-${name}`);
+    await captureState(page, `reminders-${name}`, 'Tomorrow');
   });
 }
 
 test('Reminders: empty, then off', async ({ page }) => {
   await presetNotifications(page, STATES.upcoming);
   await openApp(page, { path: '/reminders' });
-  await expect(page.getByText('No upcoming reminders')).toBeVisible();
-  await captureState(page, 'reminders-empty');
+  await captureState(page, 'reminders-empty', 'No upcoming reminders');
   await page.getByText('Remind me').tap();
-  await captureState(page, 'reminders-off');
+  await captureState(page, 'reminders-off', 'Reminders are off');
 });
 
 test('Reminders: failed', async ({ page }) => {
@@ -36,8 +34,7 @@ test('Reminders: failed', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Buy stamps' })).toBeVisible();
   await page.evaluate(() => globalThis.dayhuePreview.setDatabaseFault('read'));
   await setForeground(page, true);
-  await expect(page.getByText('Couldn’t update your reminders')).toBeVisible();
-  await captureState(page, 'reminders-failed');
+  await captureState(page, 'reminders-failed', 'Couldn’t update your reminders');
 });
 
 for (const [device, viewport] of Object.entries(VIEWPORTS)) {
@@ -50,7 +47,6 @@ for (const [device, viewport] of Object.entries(VIEWPORTS)) {
       records: [buildTask({ title, dueTime: '15:00', recurrence: 'weekly', weekdays: [3, 6] })],
       parameters: { clock: '12' },
     });
-    await expect(page.getByRole('heading', { name: 'Saturday' })).toBeVisible();
-    await captureState(page, `${device}-reminders`);
+    await captureState(page, `${device}-reminders`, 'Saturday');
   });
 }

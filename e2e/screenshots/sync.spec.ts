@@ -29,10 +29,9 @@ function openSettings(page: Page, parameters: Record<string, string>) {
 }
 
 async function captureConfirmation(page: Page, name: string) {
-  await expect(getButton(page, 'Review')).toBeVisible();
-  await captureState(page, `sync-${name}`);
+  await captureState(page, `sync-${name}`, 'Sync is paused');
   await getButton(page, 'Review').tap();
-  await captureState(page, `sync-${name}-sheet`);
+  await captureState(page, `sync-${name}-sheet`, 'Not now');
 }
 
 for (const [name, { title, fault = {}, parameters, width = 390 }] of Object.entries(STATES)) {
@@ -40,16 +39,14 @@ for (const [name, { title, fault = {}, parameters, width = 390 }] of Object.entr
     await page.setViewportSize({ width, height: 844 });
     memoryServer.setFault(fault);
     await openSettings(page, { relay: memoryServer.url, ...parameters });
-    await expect(page.getByText(title)).toBeVisible();
-    await captureState(page, `sync-${name}`);
+    await captureState(page, `sync-${name}`, title);
   });
 }
 
 test('sync card: newer format', async ({ page, memoryServer }) => {
   memoryServer.getAccount(ACCOUNT).appendBatch({ formatVersion: 2, records: [buildTask()] });
   await openSettings(page, { relay: memoryServer.url });
-  await expect(page.getByText('Update Dayhue to sync')).toBeVisible();
-  await captureState(page, 'sync-newer-format');
+  await captureState(page, 'sync-newer-format', 'Update Dayhue to sync');
 });
 
 test.describe('sync confirmation', () => {

@@ -38,9 +38,9 @@ for (const [device, viewport] of Object.entries({ ...VIEWPORTS, landscape: { wid
 
     test('no photo yet, then saved', async ({ page }) => {
       await openMaker(page);
-      await captureState(page, `${device}-wallpaper`);
+      await captureState(page, `${device}-wallpaper`, 'Save to Photos');
       await exportSavedImage(page, `${device}-wallpaper-image`);
-      await captureState(page, `${device}-wallpaper-saved`);
+      await captureState(page, `${device}-wallpaper-saved`, 'Saved to Photos');
     });
   });
 }
@@ -49,7 +49,7 @@ test('photo', async ({ page }) => {
   await openMaker(page);
   await choosePhoto(page, await createLandscapePhoto());
   await getOption(page, 'Top').tap();
-  await captureState(page, 'wallpaper-photo');
+  await captureState(page, 'wallpaper-photo', 'Save to Photos');
   await exportSavedImage(page, 'wallpaper-photo-image');
 });
 
@@ -57,7 +57,7 @@ test('more than 8 to-dos, one in a very dark color, over a white photo', async (
   const colors = ['#0A0A30', ...Object.values(PALETTE)];
   await openApp(page, { path: '/wallpaper', records: buildColoredTodos(MANY_TITLES, colors) });
   await choosePhoto(page, await createPlainPhoto('#FFFFFF'));
-  await captureState(page, 'wallpaper-overflow');
+  await captureState(page, 'wallpaper-overflow', '+2 more');
   await exportSavedImage(page, 'wallpaper-overflow-image');
 });
 
@@ -65,21 +65,21 @@ test('8 long titles on a small phone', async ({ page }) => {
   await page.setViewportSize(VIEWPORTS.small);
   await openApp(page, { path: '/wallpaper', records: buildColoredTodos(Array(9).fill(MANY_TITLES[3])) });
   await getOption(page, 'Forest').tap();
-  await captureState(page, 'small-wallpaper-long-titles');
+  await captureState(page, 'small-wallpaper-long-titles', '+1 more');
   await exportSavedImage(page, 'small-wallpaper-long-titles-image');
 });
 
 test('nothing due', async ({ page }) => {
   await openApp(page, { path: '/wallpaper' });
   await getOption(page, 'Ocean').tap();
-  await captureState(page, 'wallpaper-nothing-due');
+  await captureState(page, 'wallpaper-nothing-due', 'No to-dos to show');
 });
 
 test('unreadable photo', async ({ page }) => {
   await openMaker(page);
   await getOption(page, 'Forest').tap();
   await choosePhoto(page, Buffer.from('not an image'));
-  await captureState(page, 'wallpaper-unreadable-photo');
+  await captureState(page, 'wallpaper-unreadable-photo', 'Couldn’t open that photo');
 });
 
 const SAVE_STATES = [
@@ -95,7 +95,6 @@ for (const { name, mode, text } of SAVE_STATES) {
     await page.addStyleTag({ content: '[aria-label="Open dev panel"] { visibility: hidden }' });
     await getOption(page, 'Dawn').tap();
     await getButton(page, 'Save to Photos').tap();
-    await expect(page.getByText(text)).toBeVisible();
-    await captureState(page, `wallpaper-${name}`);
+    await captureState(page, `wallpaper-${name}`, text);
   });
 }

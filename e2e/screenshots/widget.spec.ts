@@ -13,15 +13,14 @@ const LONG_TITLE =
 async function captureWidgets(page: Page, name: string, expectedText: string) {
   await expect(getWidget(page)).toContainText(expectedText);
   await page.getByTestId('widget-replicas').evaluate((element) => element.scrollIntoView({ block: 'center' }));
-  await captureState(page, `widget-${name}`);
+  await captureState(page, `widget-${name}`, expectedText);
 }
 
 for (const [device, viewport] of Object.entries(VIEWPORTS)) {
   test(`widget instructions, ${device}`, async ({ page }) => {
     await page.setViewportSize(viewport);
     await openApp(page, { path: '/add-widget' });
-    await expect(page.getByText('How to add it')).toBeVisible();
-    await captureState(page, `${device}-add-widget`);
+    await captureState(page, `${device}-add-widget`, 'How to add it');
   });
 }
 

@@ -19,7 +19,7 @@ export const UNREADABLE_FILES = [
   {
     name: 'newer-version',
     text: VALID_TEXT.replace('"formatVersion":1', '"formatVersion":2'),
-    heading: 'This backup is from a newer version',
+    heading: 'Dayhue needs an update',
   },
   { name: 'too-large', text: VALID_TEXT, byteCount: MAX_BACKUP_BYTES + 1, heading: 'This file is too large' },
 ];
