@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { TodoList } from '@/components/todo/TodoList';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +17,7 @@ interface Props {
 
 export function SearchResults({ result, onLoadMore }: Props): ReactNode {
   const { query, categoryFilter } = result.request;
+  const [hasScrolled, setHasScrolled] = useState(false);
   if (result.sections.length === 0) {
     return (
       <ScreenScrollView>
@@ -40,6 +41,9 @@ export function SearchResults({ result, onLoadMore }: Props): ReactNode {
         header: { title: searchStrings.sections[section], note: formatInteger(matchCount) },
         todos,
       }))}
+      // Until the user scrolls, a keystroke renders no row outside the viewport.
+      drawDistance={hasScrolled ? undefined : 0}
+      onScroll={() => setHasScrolled(true)}
       onEndReached={result.hasMore ? onLoadMore : undefined}
     />
   );

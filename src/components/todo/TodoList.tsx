@@ -21,7 +21,8 @@ type ListItem =
   | { type: 'header'; key: string; header: SectionHeaderProps }
   | { type: 'todo'; key: string; todo: Todo; isFirst: boolean; isLast: boolean };
 
-type ForwardedProps = 'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached' | 'testID';
+type ForwardedProps =
+  'ListHeaderComponent' | 'ListFooterComponent' | 'drawDistance' | 'onEndReached' | 'onScroll' | 'testID';
 
 interface Props extends Pick<FlashListProps<ListItem>, ForwardedProps> {
   sections: TodoListSection[];
@@ -32,6 +33,8 @@ interface Props extends Pick<FlashListProps<ListItem>, ForwardedProps> {
 }
 
 const DRAW_DISTANCE = 250;
+/** By default the list fills its viewport two rows at a time, with a layout pass for each pair. */
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 16 };
 
 function flattenSections(sections: TodoListSection[]): ListItem[] {
   return sections.flatMap(({ key, header, todos }): ListItem[] => [
@@ -80,6 +83,7 @@ export function TodoList({ sections, showsDates = false, scrollResetKey, ...list
       onScrollBeginDrag={closeSwipedRow}
       // The first frame does not wait for the rows outside the viewport.
       drawDistance={isLoaded ? DRAW_DISTANCE : 0}
+      overrideProps={FIRST_RENDER_OPTIONS}
       onLoad={() => setIsLoaded(true)}
       onEndReachedThreshold={0.5}
       {...listProps}
