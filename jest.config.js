@@ -30,4 +30,6 @@ module.exports = {
   projects: [createProject('ios', ['**/*.test.{ts,tsx}']), createProject('android', ['**/*.test.tsx'])],
   // The first render of the route tree transforms about 2,000 modules when the cache is cold.
   testTimeout: 240_000,
+  // A worker that has grown to 1 GB takes longer to exit than the 500 ms after which Jest reports a leak.
+  workerIdleMemoryLimit: '300MB',
 };
