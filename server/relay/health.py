@@ -4,10 +4,10 @@ from typing import Literal
 
 from fastapi import APIRouter, Response
 from sqlalchemy.exc import SQLAlchemyError
-from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import select
 
 from relay.api_model import ApiModel
+from relay.database import ConnectionPool
 from relay.dependencies import ResourcesDep
 from relay.index.models import CloudAccount
 
@@ -26,7 +26,7 @@ class HealthResponse(ApiModel):
 )
 async def get_health(resources: ResourcesDep, response: Response) -> HealthResponse:
     """Report both services. The status is 200 without Redis, because push and pull still work."""
-    is_database_up = await _check_database(resources.engine)
+    is_database_up = await _check_database(resources.pool)
     response.status_code = 200 if is_database_up else 503
     return HealthResponse(
         database="up" if is_database_up else "down",
@@ -34,11 +34,11 @@ async def get_health(resources: ResourcesDep, response: Response) -> HealthRespo
     )
 
 
-async def _check_database(engine: AsyncEngine) -> bool:
+async def _check_database(pool: ConnectionPool) -> bool:
     """Return whether PostgreSQL is reachable and migrated."""
     try:
-        async with engine.connect() as connection:
-            await connection.execute(select(CloudAccount).limit(0))
+        async with pool.open_session() as session:
+            await session.exec(select(CloudAccount).limit(0))
     except SQLAlchemyError:
         return False
     return True

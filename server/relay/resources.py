@@ -5,7 +5,6 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
 from redis.asyncio import BlockingConnectionPool, Redis
-from sqlalchemy.ext.asyncio import AsyncEngine
 
 from relay.auth import Authenticator
 from relay.background import run_in_background
@@ -15,7 +14,7 @@ from relay.cloud.provider import CloudProviders
 from relay.compaction.scheduler import CompactionScheduler
 from relay.compaction.tasks import create_celery
 from relay.crypto import create_token_cipher
-from relay.database import open_engine
+from relay.database import ConnectionPool, open_connection_pool
 from relay.events.broker import HEALTH_CHECK_INTERVAL_SECONDS, ChangeBroker
 from relay.rate_limit import RateLimiter
 from relay.settings import Settings
@@ -27,7 +26,7 @@ REDIS_TIMEOUT_SECONDS = 2
 @dataclass(frozen=True)
 class Resources:
     clock: Clock
-    engine: AsyncEngine
+    pool: ConnectionPool
     authenticator: Authenticator
     rate_limiter: RateLimiter
     change_broker: ChangeBroker
@@ -41,7 +40,7 @@ async def open_resources(
     celery = create_celery(settings, cloud_providers)
     token_cipher = create_token_cipher(settings.secret_key)
     async with (
-        open_engine(settings.database_url) as engine,
+        open_connection_pool(settings.database_url) as pool,
         create_http_client() as http_client,
         _create_redis(settings) as redis,
     ):
@@ -49,11 +48,11 @@ async def open_resources(
         async with run_in_background(change_broker.receive_changes()):
             yield Resources(
                 clock=clock,
-                engine=engine,
+                pool=pool,
                 authenticator=Authenticator(settings.secret_key, cloud_providers, http_client),
                 rate_limiter=RateLimiter(settings, redis),
                 change_broker=change_broker,
-                compaction_scheduler=CompactionScheduler(engine, celery, token_cipher, clock),
+                compaction_scheduler=CompactionScheduler(pool, celery, token_cipher, clock),
             )
 
 

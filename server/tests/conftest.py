@@ -9,7 +9,7 @@ from dev.settings import DevSettings
 from relay.app import create_app
 from relay.auth import Authenticator
 from relay.compaction.service import CompactionService
-from relay.database import open_engine
+from relay.database import open_connection_pool
 from tests.support.clock import FakeClock
 from tests.support.device import Device
 from tests.support.fake_cloudkit import FakeCloudKit
@@ -130,5 +130,5 @@ def create_platform_device(client, platform):
 async def compact_account(settings, cloud_providers, clock):
     authenticator = Authenticator(settings.secret_key, cloud_providers, http_client=None)
     caller = await authenticator.authenticate_token("memory.alice")
-    async with open_engine(settings.database_url) as engine:
-        yield CompactionService(engine, caller, clock).compact_account
+    async with open_connection_pool(settings.database_url) as pool:
+        yield CompactionService(pool, caller, clock).compact_account

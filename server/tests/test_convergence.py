@@ -1,7 +1,7 @@
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
-from relay.database import open_engine
+from relay.database import open_connection_pool
 from tests.support.simulation import Simulation, get_version, get_visible_records, merge_records
 
 
@@ -63,8 +63,8 @@ async def assert_devices_converge(simulation):
 )
 @given(rounds=rounds)
 async def test_no_record_is_lost_or_resurrected(database_url, empty_database, rounds):
-    async with open_engine(database_url) as engine:
-        simulation = Simulation(engine, empty_database)
+    async with open_connection_pool(database_url) as pool:
+        simulation = Simulation(pool, empty_database)
         for actions in rounds:
             for action in actions:
                 await simulation.run_action(action)

@@ -2,12 +2,11 @@
 
 from datetime import timedelta
 
-from sqlalchemy.ext.asyncio import AsyncEngine
-
 from relay.auth import Caller
 from relay.clock import Clock
 from relay.cloud.provider import BatchNotFoundError
 from relay.compaction.plan import CompactionStep, LoadedBatch, plan_compaction
+from relay.database import ConnectionPool
 from relay.index.batch_index import BatchIndex, IndexSnapshot, StaleIndexError
 from relay.index.compaction_lock import try_compaction_lock
 from relay.index.maintenance_log import MaintenanceLog
@@ -18,17 +17,17 @@ MIN_ORPHAN_AGE = timedelta(hours=1)
 
 
 class CompactionService:
-    def __init__(self, engine: AsyncEngine, caller: Caller, clock: Clock) -> None:
-        self._engine = engine
+    def __init__(self, pool: ConnectionPool, caller: Caller, clock: Clock) -> None:
+        self._pool = pool
         self._account_key = caller.account_key
         self._cloud = caller.cloud
         self._clock = clock
-        self._index = BatchIndex(engine, caller.account_key, clock)
-        self._maintenance_log = MaintenanceLog(engine, caller.account_key, clock)
+        self._index = BatchIndex(pool, caller.account_key, clock)
+        self._maintenance_log = MaintenanceLog(pool, caller.account_key, clock)
 
     async def compact_account(self) -> None:
         """Compact unless another job is running. An unfinished run leaves the account due."""
-        async with try_compaction_lock(self._engine, self._account_key) as is_acquired:
+        async with try_compaction_lock(self._pool, self._account_key) as is_acquired:
             if not is_acquired:
                 return
             try:

@@ -12,7 +12,7 @@ from relay.cloud.http import create_http_client
 from relay.cloud.provider import CloudProviders
 from relay.compaction.service import CompactionService
 from relay.crypto import create_token_cipher
-from relay.database import open_engine
+from relay.database import open_connection_pool
 from relay.errors import RelayError
 from relay.settings import Settings
 
@@ -54,7 +54,10 @@ def create_celery(settings: Settings, cloud_providers: CloudProviders) -> Celery
 async def _run_compaction(
     settings: Settings, cloud_providers: CloudProviders, bearer_token: str
 ) -> None:
-    async with open_engine(settings.database_url) as engine, create_http_client() as http_client:
+    async with (
+        open_connection_pool(settings.database_url) as pool,
+        create_http_client() as http_client,
+    ):
         authenticator = Authenticator(settings.secret_key, cloud_providers, http_client)
         caller = await authenticator.authenticate_token(bearer_token)
-        await CompactionService(engine, caller, get_current_time).compact_account()
+        await CompactionService(pool, caller, get_current_time).compact_account()

@@ -4,20 +4,19 @@ Every write holds the account's row lock until it commits. Batches therefore bec
 `committed_at` order, and a pull cursor never passes a batch that is still to appear.
 """
 
-from collections.abc import AsyncIterator, Sequence
-from contextlib import asynccontextmanager
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import and_, col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from relay.clock import Clock
 from relay.cloud.provider import CloudObject, CloudProvider
+from relay.database import ConnectionPool
 from relay.index.models import Batch, CloudAccount
 
 SMALL_BATCH_BYTES = 64 * 1024
@@ -49,7 +48,7 @@ class IndexSnapshot:
 
 @dataclass(frozen=True)
 class BatchIndex:
-    engine: AsyncEngine
+    pool: ConnectionPool
     account_key: str
     clock: Clock
 
@@ -58,7 +57,7 @@ class BatchIndex:
     ) -> IndexSnapshot | None:
         """Return the account and its batches after `since`, or None if it has no index."""
         params = {"account_key": self.account_key, "since": since or MIN_CURSOR, "limit": limit}
-        async with AsyncSession(self.engine) as session:
+        async with self.pool.open_session() as session:
             rows = (await session.exec(SELECT_SNAPSHOT, params=params)).all()
         if not rows:
             return None
@@ -78,7 +77,7 @@ class BatchIndex:
             .on_conflict_do_nothing()
             .returning(CloudAccount)
         )
-        async with self._begin_transaction() as session:
+        async with self.pool.begin_transaction() as session:
             account = await session.scalar(statement)
             if account is not None:
                 self._add_batches(session, account, await cloud.list_batches())
@@ -87,7 +86,7 @@ class BatchIndex:
         """Start a new epoch, unless compaction or another rebuild already removed the batch."""
         is_own_batch = col(Batch.account_key) == self.account_key
         find_batch = select(Batch).where(is_own_batch, Batch.object_id == missing_object_id)
-        async with self._begin_transaction() as session:
+        async with self.pool.begin_transaction() as session:
             account = await self._lock_account(session)
             if account is None or await session.scalar(find_batch) is None:
                 return
@@ -99,7 +98,7 @@ class BatchIndex:
 
     async def append_batches(self, epoch: str, objects: Sequence[CloudObject]) -> datetime:
         """Index `objects` after every existing batch and return the last `committed_at`."""
-        async with self._begin_transaction() as session:
+        async with self.pool.begin_transaction() as session:
             account = await self._lock_epoch(session, epoch)
             self._add_batches(session, account, objects)
             return account.last_committed_at
@@ -112,17 +111,12 @@ class BatchIndex:
             col(Batch.account_key) == self.account_key,
             col(Batch.object_id).in_([batch.object_id for batch in inputs]),
         )
-        async with self._begin_transaction() as session:
+        async with self.pool.begin_transaction() as session:
             await self._lock_epoch(session, epoch)
             if (await session.exec(delete_inputs)).rowcount != len(inputs):
                 raise StaleIndexError("An input batch is no longer indexed")
             if output is not None:
                 session.add(self._build_batch(output, max(batch.committed_at for batch in inputs)))
-
-    @asynccontextmanager
-    async def _begin_transaction(self) -> AsyncIterator[AsyncSession]:
-        async with AsyncSession(self.engine) as session, session.begin():
-            yield session
 
     async def _lock_account(self, session: AsyncSession) -> CloudAccount | None:
         return await session.get(CloudAccount, self.account_key, with_for_update=True)

@@ -4,16 +4,16 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from sqlalchemy import Update
-from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import col, update
 
 from relay.clock import Clock
+from relay.database import ConnectionPool
 from relay.index.models import CloudAccount
 
 
 @dataclass(frozen=True)
 class MaintenanceLog:
-    engine: AsyncEngine
+    pool: ConnectionPool
     account_key: str
     clock: Clock
 
@@ -34,8 +34,6 @@ class MaintenanceLog:
         )
 
     async def _update_account(self, statement: Update) -> bool:
-        async with self.engine.begin() as connection:
-            result = await connection.execute(
-                statement.where(col(CloudAccount.key) == self.account_key)
-            )
+        async with self.pool.begin_transaction() as session:
+            result = await session.exec(statement.where(col(CloudAccount.key) == self.account_key))
             return result.rowcount == 1

@@ -50,7 +50,7 @@ async def push_records(
     body: PushRequest, caller: CallerDep, resources: ResourcesDep, tasks: BackgroundTasks
 ) -> PushResponse:
     """Store the records as one batch in the caller's cloud."""
-    service = SyncService(resources.engine, caller, resources.clock)
+    service = SyncService(resources.pool, caller, resources.clock)
     response, account = await service.push_batch(body.epoch, _build_batch_content(body))
     tasks.add_task(resources.change_broker.publish_change, caller.account_key)
     tasks.add_task(resources.compaction_scheduler.enqueue_if_due, caller, account)
@@ -66,7 +66,7 @@ async def pull_records(
     epoch: Annotated[Uuid | None, Query(description="The last page's `epoch`.")] = None,
 ) -> Response:
     """Return one page of the records committed after `since`."""
-    service = SyncService(resources.engine, caller, resources.clock)
+    service = SyncService(resources.pool, caller, resources.clock)
     page, account = await service.pull_page(epoch, since)
     tasks.add_task(resources.compaction_scheduler.enqueue_if_due, caller, account)
     return Response(

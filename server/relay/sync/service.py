@@ -3,11 +3,10 @@
 from datetime import datetime, timedelta
 from itertools import accumulate
 
-from sqlalchemy.ext.asyncio import AsyncEngine
-
 from relay.auth import Caller
 from relay.clock import Clock, format_timestamp
 from relay.cloud.provider import BatchNotFoundError
+from relay.database import ConnectionPool
 from relay.errors import EpochMismatchError, ServiceUnavailableError
 from relay.index.batch_index import BatchIndex, IndexSnapshot, StaleIndexError
 from relay.index.maintenance_log import MaintenanceLog
@@ -25,11 +24,11 @@ VERIFICATION_INTERVAL = timedelta(hours=1)
 class SyncService:
     """Each operation also returns the account row that it read, for the compaction scheduler."""
 
-    def __init__(self, engine: AsyncEngine, caller: Caller, clock: Clock) -> None:
+    def __init__(self, pool: ConnectionPool, caller: Caller, clock: Clock) -> None:
         self._cloud = caller.cloud
         self._clock = clock
-        self._index = BatchIndex(engine, caller.account_key, clock)
-        self._maintenance_log = MaintenanceLog(engine, caller.account_key, clock)
+        self._index = BatchIndex(pool, caller.account_key, clock)
+        self._maintenance_log = MaintenanceLog(pool, caller.account_key, clock)
 
     async def push_batch(
         self, epoch: str, content: BatchContent

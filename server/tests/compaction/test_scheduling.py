@@ -1,11 +1,22 @@
 import asyncio
 import time
 
+import pytest
+
 from relay.compaction.scheduler import SMALL_BATCH_THRESHOLD
 from relay.compaction.tasks import COMPACTION_TASK_NAME, TOKEN_TTL_SECONDS, create_celery
 from relay.crypto import create_token_cipher
 from tests.support.records import build_task
 from tests.support.worker import read_queue, run_queued_job
+
+
+@pytest.fixture
+def failing_compaction_claim(database, settings):
+    database.execute(
+        "ALTER TABLE cloud_account ADD CONSTRAINT fault CHECK (compaction_requested_at IS NULL)"
+    )
+    yield
+    database.execute("ALTER TABLE cloud_account DROP CONSTRAINT fault")
 
 
 async def test_a_few_small_batches_enqueue_nothing(device, redis, settings):
@@ -45,6 +56,16 @@ async def test_an_unfinished_job_is_enqueued_again(device, clock, redis, setting
     await device.pull_page()
 
     assert len(read_queue(redis, settings)) == 2
+
+
+@pytest.mark.usefixtures("failing_compaction_claim")
+async def test_a_database_failure_after_the_response_is_logged(device, clock, caplog):
+    await device.pull_page()
+    clock.advance_time(days=1)
+
+    await device.pull_page()
+
+    assert "Compaction was not enqueued" in caplog.text
 
 
 async def test_a_compacted_account_is_not_due(device, compact_account, clock, redis, settings):

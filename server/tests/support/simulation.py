@@ -68,12 +68,12 @@ class SimulatedDevice:
 
 
 class Simulation:
-    def __init__(self, engine, empty_database):
+    def __init__(self, pool, empty_database):
         self.clock = FakeClock()
         self.cloud = MemoryCloud(self.clock)
         caller = Caller(uuid4().hex, "memory", self.cloud.create_provider(None, "alice"))
-        self.service = SyncService(engine, caller, self.clock)
-        self.compaction = CompactionService(engine, caller, self.clock)
+        self.service = SyncService(pool, caller, self.clock)
+        self.compaction = CompactionService(pool, caller, self.clock)
         self.empty_database = empty_database
         self.devices = [SimulatedDevice(self.service) for _ in CLOCK_SKEWS]
         self.syncing_devices = set()
